@@ -1,0 +1,2 @@
+export * from './angles';
+export * from './distance';
