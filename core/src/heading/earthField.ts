@@ -1,0 +1,25 @@
+import { magneticField } from 'magvar';
+import type { LatLng } from '../geo';
+
+export interface EarthField {
+  /** How far magnetic north lies east of true north. */
+  declinationDeg: number;
+  fieldUt: number;
+  /** Below the horizon; negative south of the magnetic equator. */
+  dipDeg: number;
+}
+
+/** By the World Magnetic Model, at sea level. */
+export function earthFieldAt({ lat, lng }: LatLng, timeMs: number): EarthField {
+  const { declination, inclination, f } = magneticField(
+    lat,
+    lng,
+    0,
+    new Date(timeMs),
+  );
+  return {
+    declinationDeg: declination,
+    fieldUt: f / 1000,
+    dipDeg: inclination,
+  };
+}
