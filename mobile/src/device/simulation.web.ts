@@ -1,4 +1,6 @@
 import { travel, wrap360, type LatLng } from '@park-guide/core';
+import { useSyncExternalStore } from 'react';
+import { createStore } from '../lib/store';
 
 /** What the browser's adapters report in place of real sensors and a real camera. */
 export interface SimulatedVisit {
@@ -12,32 +14,22 @@ export interface SimulatedVisit {
 
 const MAX_ELEVATION_DEG = 35;
 
-let visit: SimulatedVisit | null = null;
-const listeners = new Set<() => void>();
-
-function publish(next: SimulatedVisit | null) {
-  visit = next;
-  listeners.forEach(listener => listener());
-}
+const visit = createStore<SimulatedVisit | null>(null);
 
 function change(changes: (current: SimulatedVisit) => Partial<SimulatedVisit>) {
-  if (visit) {
-    publish({ ...visit, ...changes(visit) });
+  const current = visit.get();
+  if (current) {
+    visit.set({ ...current, ...changes(current) });
   }
 }
 
 /** Kept in memory only, so that a visit never starts without being asked for. */
 export const simulation = {
-  get: () => visit,
-  subscribe(listener: () => void) {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
-  },
+  get: visit.get,
+  subscribe: visit.subscribe,
   start: (position: LatLng, bearingDeg: number) =>
-    publish({ position, bearingDeg, elevationDeg: 0, heldCode: null }),
-  stop: () => publish(null),
+    visit.set({ position, bearingDeg, elevationDeg: 0, heldCode: null }),
+  stop: () => visit.set(null),
   look: (rightDeg: number, upDeg = 0) =>
     change(({ bearingDeg, elevationDeg }) => ({
       bearingDeg: wrap360(bearingDeg + rightDeg),
@@ -52,3 +44,6 @@ export const simulation = {
     })),
   hold: (heldCode: string | null) => change(() => ({ heldCode })),
 };
+
+export const useIsSimulated = () =>
+  useSyncExternalStore(simulation.subscribe, () => visit.get() !== null);
