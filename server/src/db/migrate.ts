@@ -1,0 +1,43 @@
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { packageRoot } from '../paths';
+import type { Database, Sql } from './database';
+
+export const MIGRATIONS_DIR = path.join(
+  packageRoot,
+  'server/src/db/migrations',
+);
+
+/** Makes servers that start together take turns, until the transaction ends. */
+export const lockSetUp = (sql: Sql) =>
+  sql(`SELECT pg_advisory_xact_lock(hashtext('park-guide set-up'))`);
+
+/** Applies the migrations that the database lacks: all of them, or none. */
+export async function migrate(db: Database): Promise<void> {
+  const known = (await readdir(MIGRATIONS_DIR))
+    .filter(name => /^\d+_.+\.sql$/.test(name))
+    .sort();
+
+  await db.transaction('owner', async sql => {
+    await lockSetUp(sql);
+    await sql(`CREATE TABLE IF NOT EXISTS schema_migrations (
+      name text PRIMARY KEY,
+      applied_at timestamptz NOT NULL DEFAULT now()
+    )`);
+    const rows = await sql<{ name: string }>(
+      'SELECT name FROM schema_migrations',
+    );
+    const applied = rows.map(row => row.name);
+
+    const newer = applied.find(name => !known.includes(name));
+    if (newer) {
+      throw new Error(
+        `The database is from a newer release (it has ${newer}). Upgrade park-guide.`,
+      );
+    }
+    for (const name of known.filter(file => !applied.includes(file))) {
+      await sql(await readFile(path.join(MIGRATIONS_DIR, name), 'utf8'));
+      await sql('INSERT INTO schema_migrations (name) VALUES ($1)', [name]);
+    }
+  });
+}
