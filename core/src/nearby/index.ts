@@ -1,1 +1,3 @@
 export * from './fixes';
+export * from './ranking';
+export * from './viewpoint';
