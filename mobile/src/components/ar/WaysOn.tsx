@@ -1,0 +1,35 @@
+import { useGo } from '../../navigation/useGo';
+import { Button } from '../common';
+
+interface Settings {
+  canOpenSettings: boolean;
+  openSettings(): void;
+}
+
+/** A browser cannot open its own settings, so there the visitor is told where they are. */
+export const howToAllow = ({ canOpenSettings }: Settings) =>
+  canOpenSettings
+    ? 'Allow access in Settings.'
+    : "Allow access in this site's settings, beside the address bar.";
+
+export function SettingsButton({ canOpenSettings, openSettings }: Settings) {
+  return (
+    <Button
+      icon="settings"
+      label={canOpenSettings ? 'Open settings' : 'Check settings again'}
+      onPress={() => openSettings()}
+    />
+  );
+}
+
+export function MapButton() {
+  const go = useGo();
+  return (
+    <Button
+      variant="plain"
+      icon="map"
+      label="Open Map"
+      onPress={() => go('ParkMap')}
+    />
+  );
+}
