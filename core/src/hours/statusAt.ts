@@ -1,0 +1,109 @@
+import { dayAt, dayNumberOf } from './day';
+import { planOf, type HoursContext } from './dayPlan';
+import { DAY_MIN, type Schedule, type Span } from './schedule';
+
+/** Times are park-local `YYYY-MM-DDTHH:mm`, and null when none is in sight. */
+export type HoursStatus =
+  | { state: 'open'; closesAt: string | null; lastEntryAt: string | null }
+  | {
+      state: 'closed';
+      opensAt: string | null;
+      /** Where the moment falls among today's openings. */
+      phase: 'allDay' | 'before' | 'between' | 'after';
+      reason: string;
+    }
+  /** Only with no schedule, or under special hours that were not understood. */
+  | { state: 'unknown' };
+
+const OPEN_HORIZON_DAYS = 8;
+const CLOSED_HORIZON_DAYS = 400;
+
+const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
+
+export const formatClock = (minutes: number) =>
+  `${twoDigits(Math.floor(minutes / 60) % 24)}:${twoDigits(minutes % 60)}`;
+
+const localTime = (today: number, minutes: number | null) =>
+  minutes === null
+    ? null
+    : `${dayAt(today + Math.floor(minutes / DAY_MIN)).date}T${formatClock((minutes + DAY_MIN) % DAY_MIN)}`;
+
+type SpansAhead = (days: number) => readonly Span[] | null;
+
+/** Follows openings that touch, across midnights, from one that ends at `end`. */
+function closingFrom(end: number, spansAhead: SpansAhead): number | null {
+  let closes = end;
+  for (let days = 0; days * DAY_MIN <= closes; days += 1) {
+    if (days > OPEN_HORIZON_DAYS) {
+      return null;
+    }
+    for (const span of spansAhead(days) ?? []) {
+      if (span[0] + days * DAY_MIN <= closes) {
+        closes = Math.max(closes, span[1] + days * DAY_MIN);
+      }
+    }
+  }
+  return closes;
+}
+
+function openingAfterToday(spansAhead: SpansAhead): number | null {
+  for (let days = 1; days <= CLOSED_HORIZON_DAYS; days += 1) {
+    const spans = spansAhead(days);
+    if (!spans || spans.length) {
+      return spans && spans[0][0] + days * DAY_MIN;
+    }
+  }
+  return null;
+}
+
+/** Whether the venue is open when the park's clocks show `local`, and until when. */
+export function statusAt(
+  schedule: Schedule | null,
+  local: string,
+  context: HoursContext = {},
+): HoursStatus {
+  const today = dayNumberOf(local);
+  const now = +local.slice(11, 13) * 60 + +local.slice(14, 16);
+  if (Number.isNaN(today + now)) {
+    throw new RangeError(`"${local}" is not a time such as 2027-01-11T09:30`);
+  }
+  const { spans, reason } = planOf(schedule, dayAt(today), context);
+  const spansAhead: SpansAhead = days =>
+    days ? planOf(schedule, dayAt(today + days), context).spans : spans;
+
+  // A night runs to its end, whatever holds for the day on which it ends.
+  const night = spansAhead(-1)?.find(span => span[1] - DAY_MIN > now);
+  const coming = spans?.find(span => span[1] > now);
+  const end = night
+    ? night[1] - DAY_MIN
+    : coming && coming[0] <= now && coming[1];
+  if (end) {
+    const closes = closingFrom(end, spansAhead);
+    const { lastEntryMin } = context;
+    return {
+      state: 'open',
+      closesAt: localTime(today, closes),
+      lastEntryAt:
+        closes && lastEntryMin ? localTime(today, closes - lastEntryMin) : null,
+    };
+  }
+  if (!spans) {
+    return { state: 'unknown' };
+  }
+  if (coming) {
+    const phase = coming === spans[0] ? 'before' : 'between';
+    return {
+      state: 'closed',
+      opensAt: localTime(today, coming[0]),
+      phase,
+      reason,
+    };
+  }
+  const opensAt = localTime(today, openingAfterToday(spansAhead));
+  return {
+    state: 'closed',
+    opensAt,
+    phase: spans.length ? 'after' : 'allDay',
+    reason,
+  };
+}
