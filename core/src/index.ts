@@ -6,4 +6,5 @@ export * from './labels';
 export * from './nearby';
 export * from './text';
 export * from './time';
+export * from './typed';
 export * from './walking';

@@ -16,7 +16,7 @@ export const text = (maxLength: number) =>
       'must be well-formed Unicode',
     )
     .refine(
-      value => [...value].length <= maxLength,
+      value => value.length <= maxLength || [...value].length <= maxLength,
       `must be at most ${maxLength} characters`,
     )
     .meta({ maxLength });

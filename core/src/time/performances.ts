@@ -14,7 +14,7 @@ export function showStatus(show: Performance, nowMs: number): ShowStatus {
   return nowMs <= Date.parse(show.endsAt) ? 'live' : 'past';
 }
 
-/** Shows that end today or later, under the park date on which each starts. */
+/** Shows that end today or later, in order, each with the park date on which it starts. */
 export function programme(
   shows: readonly Performance[],
   nowMs: number,
@@ -22,16 +22,8 @@ export function programme(
 ) {
   const parkDate = (epochMs: number) => dateOf(toParkTime(epochMs, offsets));
   const today = parkDate(nowMs);
-  const days: { date: string; shows: Performance[] }[] = [];
-  const coming = shows
+  return shows
     .filter(show => parkDate(Date.parse(show.endsAt)) >= today)
-    .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
-  for (const show of coming) {
-    const date = parkDate(Date.parse(show.startsAt));
-    if (days[days.length - 1]?.date !== date) {
-      days.push({ date, shows: [] });
-    }
-    days[days.length - 1].shows.push(show);
-  }
-  return days;
+    .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt))
+    .map(show => ({ ...show, date: parkDate(Date.parse(show.startsAt)) }));
 }

@@ -1,0 +1,1 @@
+export const getVersion = () => '9.8.7';
