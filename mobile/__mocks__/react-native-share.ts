@@ -1,0 +1,5 @@
+const open = jest.fn(async () => ({ success: true, message: '' }));
+
+afterEach(() => open.mockClear());
+
+export default { open };
