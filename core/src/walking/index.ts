@@ -1,1 +1,4 @@
-export {};
+export * from './atlasManifest';
+export { encodePaths, type PathsFile } from './pathsFile';
+export { runToEnd, type Sliced } from './sliced';
+export * from './walker';
