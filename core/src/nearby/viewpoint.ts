@@ -1,4 +1,4 @@
-import { RAD_PER_DEG, type Bounds, type LatLng } from '../geo';
+import { isInside, RAD_PER_DEG, type Bounds, type LatLng } from '../geo';
 
 /** The middle of a north-up map, on which the world is 256 × 2^zoom dp wide. */
 export interface Viewpoint extends LatLng {

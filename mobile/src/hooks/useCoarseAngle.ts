@@ -14,7 +14,6 @@ export function useCoarseAngle(angleDeg: SharedValue<number> | null) {
         scheduleOnRN(setCoarseDeg, now);
       }
     },
-    [angleDeg],
   );
   return angleDeg && coarseDeg;
 }

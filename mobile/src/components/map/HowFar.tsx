@@ -6,7 +6,10 @@ import {
   type Walk,
 } from '@park-guide/core';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { usePosition } from '../../context/PositionContext';
 import { useHeading } from '../../hooks/useHeading';
 import { useIsShowing } from '../../hooks/useIsShowing';
@@ -14,7 +17,7 @@ import { space } from '../../styles/theme';
 import { Icon, Txt } from '../common';
 
 // Nearer than this, GPS noise would swing the arrow all the way round.
-const POINTLESS_WITHIN_M = 15;
+const NO_ARROW_WITHIN_M = 15;
 
 export const walkText = (walk: Walk) => `${walk.minutes} min walk`;
 
@@ -28,11 +31,18 @@ export function HowFar({
 }) {
   const { fix, quality } = usePosition();
   const metres = fix && distanceM(fix, place);
+  const live = useIsShowing() && fix !== null;
+  const heading = useHeading(live);
   return (
     <View style={styles.line}>
       <View style={styles.distance}>
-        {fix && distanceM(fix, place) > POINTLESS_WITHIN_M ? (
-          <Pointer towardDeg={bearingDeg(fix, place)} />
+        {live &&
+        heading.status === 'ready' &&
+        distanceM(fix, place) > NO_ARROW_WITHIN_M ? (
+          <Pointer
+            towardDeg={bearingDeg(fix, place)}
+            facingDeg={heading.bearingDeg}
+          />
         ) : (
           <Icon name="place" size={18} tone={fix ? 'brandText' : 'quiet'} />
         )}
@@ -53,17 +63,19 @@ export function HowFar({
   );
 }
 
-function Pointer({ towardDeg }: { towardDeg: number }) {
-  const { bearingDeg: facingDeg, status } = useHeading(useIsShowing());
+interface PointerProps {
+  towardDeg: number;
+  facingDeg: SharedValue<number>;
+}
+
+function Pointer({ towardDeg, facingDeg }: PointerProps) {
   const turned = useAnimatedStyle(() => ({
     transform: [{ rotate: `${Math.round(towardDeg - facingDeg.value)}deg` }],
   }));
-  return status === 'ready' ? (
+  return (
     <Animated.View testID="pointer" style={turned}>
       <Icon name="navigation" size={18} tone="brandText" />
     </Animated.View>
-  ) : (
-    <Icon name="place" size={18} tone="brandText" />
   );
 }
 

@@ -2,6 +2,7 @@ import { compareNames, type Post, type Section } from '@park-guide/core';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePosition } from '../../context/PositionContext';
+import { useHeading } from '../../hooks/useHeading';
 import { useIsShowing } from '../../hooks/useIsShowing';
 import { useListHold } from '../../hooks/useListHold';
 import { useNearestFirst } from '../../hooks/useNearestFirst';
@@ -42,7 +43,10 @@ export function NearbyList({
   );
   const { ordered, outdated, sortAgain } = useNearestFirst(byName, fix, held);
   const rows = useMemo(() => inSection(ordered, section), [ordered, section]);
-  const walks = useWalks(useIsShowing() ? posts.rows : NONE);
+  const showing = useIsShowing();
+  const walks = useWalks(showing ? posts.rows : NONE);
+  // Rows come and go; the compass should not restart with them.
+  useHeading(showing && fix !== null);
   const media = useMediaIndex();
   const [actingOn, actOn] = useState<Post | null>(null);
 
