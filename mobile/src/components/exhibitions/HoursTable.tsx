@@ -5,18 +5,19 @@ import { contextOf, scheduleOf, type VenueHours } from '../../lib/exhibitions';
 import { usePark } from '../../lib/park';
 import { space } from '../../styles/theme';
 import { themed } from '../../styles/themed';
-import { Card, Txt } from '../common';
+import { Card, Fact, Txt } from '../common';
 
-/** The real hours of the coming days. Nothing shows when none of them is known. */
-export function HoursTable({
-  exhibition,
-  days,
-}: {
+interface Props {
   exhibition: VenueHours;
   days: number;
-}) {
+  heading?: string;
+}
+
+/** The real hours of the coming days. Nothing shows when none of them is known. */
+export function HoursTable({ exhibition, days, heading }: Props) {
+  const styles = useStyles();
   const park = usePark();
-  const { local } = useParkClock();
+  const { local, zoneNote } = useParkClock();
   if (!park || !local) {
     return null;
   }
@@ -27,20 +28,34 @@ export function HoursTable({
     days,
     contextOf(exhibition, park),
   ).filter(({ state, times }) => state !== 'unknown' || times.length);
-  return rows.length ? (
-    <Card flush>
-      <View role="list" aria-label={`Hours for the next ${days} days`}>
-        {rows.map((day, index) => (
-          <DayRow
-            key={day.date}
-            day={day}
-            isToday={day.date === today}
-            ruled={index > 0}
-          />
-        ))}
-      </View>
-    </Card>
-  ) : null;
+  if (!rows.length) {
+    return null;
+  }
+  return (
+    <View style={styles.table}>
+      {heading && (
+        <Txt variant="heading" role="heading">
+          {heading}
+        </Txt>
+      )}
+      <Card flush>
+        <View role="list" aria-label={`Hours for the next ${days} days`}>
+          {rows.map((day, index) => (
+            <DayRow
+              key={day.date}
+              day={day}
+              isToday={day.date === today}
+              ruled={index > 0}
+            />
+          ))}
+        </View>
+      </Card>
+      {exhibition.lastEntryMin ? (
+        <Fact icon="door-front">{`Last entry is ${exhibition.lastEntryMin} min before closing`}</Fact>
+      ) : null}
+      {zoneNote && <Fact icon="public">{zoneNote}</Fact>}
+    </View>
+  );
 }
 
 function DayRow({
@@ -85,6 +100,7 @@ function DayRow({
 }
 
 const useStyles = themed(palette => ({
+  table: { gap: space.sm },
   row: { paddingHorizontal: space.md, paddingVertical: 10 },
   ruled: { borderTopWidth: 1, borderTopColor: palette.quietTint },
   today: { backgroundColor: palette.brandTint },
