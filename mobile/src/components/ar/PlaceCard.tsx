@@ -103,20 +103,21 @@ export function PlaceCard({
     }
   }, [reachedTitle]);
 
-  const stop = guided && (
-    <IconButton icon="close" label="Stop guiding" onPress={onStopGuiding} />
-  );
+  useEffect(() => {
+    if (guided && reached) {
+      onStopGuiding();
+    }
+  }, [guided, reached, onStopGuiding]);
+
   if (reached) {
     return (
       <PostCard post={reached} note="You're here">
-        {here.length > 1 ? (
+        {here.length > 1 && (
           <Button
             variant="plain"
             label={`+${here.length - 1} more`}
             onPress={() => onList(here)}
           />
-        ) : (
-          stop
         )}
       </PostCard>
     );
@@ -138,7 +139,7 @@ export function PlaceCard({
           label="Show the walk on the map"
           onPress={() => go('ParkMap', { focus: guided.post.id })}
         />
-        {stop}
+        <IconButton icon="close" label="Stop guiding" onPress={onStopGuiding} />
       </PostCard>
     )
   );
