@@ -15,10 +15,17 @@ export interface Day {
   isoWeek: number;
 }
 
-/** Reads the date at the start of `local`. */
-export const dayNumberOf = (local: string) =>
-  Date.UTC(+local.slice(0, 4), +local.slice(5, 7) - 1, +local.slice(8, 10)) /
-  DAY_MS;
+/** The number that the two digits at `at` make. Several times quicker than slicing. */
+export const pairAt = (text: string, at: number) =>
+  (text.charCodeAt(at) - 48) * 10 + text.charCodeAt(at + 1) - 48;
+
+/** Reads the date at the start of `local`. Rounding keeps the engine on integers. */
+export function dayNumberOf(local: string): number {
+  const year = pairAt(local, 0) * 100 + pairAt(local, 2);
+  return Math.round(
+    Date.UTC(year, pairAt(local, 5) - 1, pairAt(local, 8)) / DAY_MS,
+  );
+}
 
 function describeDay(number: number): Day {
   const at = new Date(number * DAY_MS);
@@ -39,20 +46,14 @@ function describeDay(number: number): Day {
   };
 }
 
-const KEPT_DAYS = 1500;
-const known = new Map<number, Day>();
+const KEPT_DAYS = 1024;
+const known = new Array<Day | undefined>(KEPT_DAYS);
 
 /** Remembered, since every venue asks about the same few days at every tick. */
 export function dayAt(number: number): Day {
-  let day = known.get(number);
-  if (!day) {
-    if (known.size >= KEPT_DAYS) {
-      known.clear();
-    }
-    day = describeDay(number);
-    known.set(number, day);
-  }
-  return day;
+  const slot = Math.abs(number) % KEPT_DAYS;
+  const day = known[slot];
+  return day?.number === number ? day : (known[slot] = describeDay(number));
 }
 
 /** The day number of Western Easter Sunday, by Gauss's rule as Lichtenberg gives it. */

@@ -28,6 +28,8 @@ export interface DayPlan {
   exception?: Exception;
 }
 
+const NONE: readonly never[] = [];
+
 function apply(
   { effect, spans }: Rule,
   before: readonly Span[],
@@ -59,7 +61,7 @@ function regularPlan(
   if (!schedule) {
     return { spans: null, reason: '' };
   }
-  let spans: readonly Span[] = [];
+  let spans: readonly Span[] = NONE;
   let reason = '';
   let held = 0;
   for (const rule of schedule.rules) {
@@ -96,7 +98,7 @@ function exceptionOn({ date }: Day, exceptions: readonly Exception[]) {
 export function planOf(
   schedule: Schedule | null,
   day: Day,
-  { holidays = [], exceptions = [] }: HoursContext,
+  { holidays = NONE, exceptions = NONE }: HoursContext,
 ): DayPlan {
   const exception = exceptionOn(day, exceptions);
   if (!exception) {

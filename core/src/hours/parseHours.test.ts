@@ -88,6 +88,8 @@ describe('the year', () => {
     ['last Sunday of every month', '2027-02-21', 'ooooooo-'],
     ['Mondays in January and February, 2 Mar', '2027-02-22', '-ooooooo-'],
     ['Mondays (Oct–Feb)', '2027-02-22', '-ooooooo'],
+    ['Mondays except holidays, Tuesdays', '2027-02-01', '--o'],
+    ['Mondays (except Easter Monday, April)', '2027-03-22', '-oooooooooooooo'],
     ['week 1', '2027-01-03', 'o-------o'],
   ])('closed %j, from %s: %s', (closedDays, from, days) => {
     const found = hoursOn('10–18', closedDays, from, days.length);
@@ -107,6 +109,7 @@ describe('the year', () => {
       'May–Oct:\nFri 10–18\nSat 11–17\n\nNov–Apr:\nFri 10–16\nSat 11–15',
       '10-16 11-17',
     ],
+    ['Nov–Apr 10–16, closed Sat; May–Oct 10–18', '10-16 10-18'],
     ['10–18, 1 May 10–14', '10-18 10-14'],
     ['easter-Apr 30 Mo-Su 10:00-16:00', '10-16 -'],
     ['2027 Apr 30-May 01 Mo-Su 10:00-16:00; Fr[-1] off', '- 10-16'],
@@ -137,6 +140,9 @@ describe('text that is not guessed at', () => {
     ['Mon–Fri 10–18, Fri–Sun 10–20', 'Fri–Sun 10–20'],
     ['Tue–Sun 10–18; Jun–Aug 10–20', 'Jun–Aug 10–20'],
     ['Apr–Oct 10–18; Nov–Mar 10–16; Thu 10–20', 'Thu 10–20'],
+    ['Daily 10–18; Nov–Mar weekends 10–16', 'Nov–Mar weekends 10–16'],
+    ['Apr–Oct 10–18, Nov–Mar 10–16, closed Mon', 'closed Mon'],
+    ['10–18, Tue–Sun, Mon closed', 'Tue–Sun, Mon'],
     ['From 1 June 10:00–18:00', '1 June'],
     ['Thu until 20:00', 'Thu until 20:00'],
     ['Closed Mondays', 'Closed Mondays'],
@@ -157,7 +163,13 @@ describe('text that is not guessed at', () => {
     ['Easter', 'Easter'],
     ['from 7 Jan', '7 Jan'],
     ['every second Monday', 'second Monday'],
-    ['Mondays except holidays and 1 May', 'except holidays'],
+    ['Mondays except holidays and 1 May', 'except holidays and 1 May'],
+    ['Mondays except Easter Monday, 25 Dec', 'except Easter Monday'],
+    ['Mondays 1 Jan', 'Mondays 1 Jan'],
+    ['first Monday and Tuesday', 'first Monday'],
+    ['until 14 Jan', 'until'],
+    ['late January', 'late'],
+    ['01-12', '01'],
     ['closed', 'closed'],
   ])('closed days %j, at %j', (closedDays, text) => {
     expect(readHours('10–18', closedDays).problem).toMatchObject({

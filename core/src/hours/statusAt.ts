@@ -1,4 +1,5 @@
-import { dayAt, dayNumberOf } from './day';
+import { clockOf, MINUTE_MS } from '../time/calendar';
+import { dayAt, dayNumberOf, pairAt } from './day';
 import { planOf, type HoursContext } from './dayPlan';
 import { DAY_MIN, type Schedule, type Span } from './schedule';
 
@@ -18,26 +19,37 @@ export type HoursStatus =
 const OPEN_HORIZON_DAYS = 8;
 const CLOSED_HORIZON_DAYS = 400;
 
-const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
+const LOCAL_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:[\d.]+)?$/;
 
-export const formatClock = (minutes: number) =>
-  `${twoDigits(Math.floor(minutes / 60) % 24)}:${twoDigits(minutes % 60)}`;
+const clocks = new Array<string | undefined>(DAY_MIN);
+
+export function formatClock(minutes: number): string {
+  const ofDay = (minutes + DAY_MIN) % DAY_MIN;
+  return (clocks[ofDay] ??= clockOf(new Date(ofDay * MINUTE_MS).toISOString()));
+}
 
 const localTime = (today: number, minutes: number | null) =>
   minutes === null
     ? null
-    : `${dayAt(today + Math.floor(minutes / DAY_MIN)).date}T${formatClock((minutes + DAY_MIN) % DAY_MIN)}`;
+    : `${dayAt(today + Math.floor(minutes / DAY_MIN)).date}T${formatClock(minutes)}`;
 
-type SpansAhead = (days: number) => readonly Span[] | null;
+interface Outlook {
+  schedule: Schedule | null;
+  context: HoursContext;
+  today: number;
+}
+
+const spansAhead = ({ schedule, context, today }: Outlook, days: number) =>
+  planOf(schedule, dayAt(today + days), context).spans;
 
 /** Follows openings that touch, across midnights, from one that ends at `end`. */
-function closingFrom(end: number, spansAhead: SpansAhead): number | null {
+function closingFrom(end: number, outlook: Outlook): number | null {
   let closes = end;
   for (let days = 0; days * DAY_MIN <= closes; days += 1) {
     if (days > OPEN_HORIZON_DAYS) {
       return null;
     }
-    for (const span of spansAhead(days) ?? []) {
+    for (const span of spansAhead(outlook, days) ?? []) {
       if (span[0] + days * DAY_MIN <= closes) {
         closes = Math.max(closes, span[1] + days * DAY_MIN);
       }
@@ -46,9 +58,9 @@ function closingFrom(end: number, spansAhead: SpansAhead): number | null {
   return closes;
 }
 
-function openingAfterToday(spansAhead: SpansAhead): number | null {
+function openingAfterToday(outlook: Outlook): number | null {
   for (let days = 1; days <= CLOSED_HORIZON_DAYS; days += 1) {
-    const spans = spansAhead(days);
+    const spans = spansAhead(outlook, days);
     if (!spans || spans.length) {
       return spans && spans[0][0] + days * DAY_MIN;
     }
@@ -62,23 +74,24 @@ export function statusAt(
   local: string,
   context: HoursContext = {},
 ): HoursStatus {
-  const today = dayNumberOf(local);
-  const now = +local.slice(11, 13) * 60 + +local.slice(14, 16);
-  if (Number.isNaN(today + now)) {
-    throw new RangeError(`"${local}" is not a time such as 2027-01-11T09:30`);
+  if (!LOCAL_TIME.test(local)) {
+    throw new RangeError(
+      `"${local}" is not a local time such as 2027-01-11T09:30`,
+    );
   }
+  const today = dayNumberOf(local);
+  const now = pairAt(local, 11) * 60 + pairAt(local, 14);
   const { spans, reason } = planOf(schedule, dayAt(today), context);
-  const spansAhead: SpansAhead = days =>
-    days ? planOf(schedule, dayAt(today + days), context).spans : spans;
+  const outlook = { schedule, context, today };
 
   // A night runs to its end, whatever holds for the day on which it ends.
-  const night = spansAhead(-1)?.find(span => span[1] - DAY_MIN > now);
+  const night = spansAhead(outlook, -1)?.find(span => span[1] - DAY_MIN > now);
   const coming = spans?.find(span => span[1] > now);
   const end = night
     ? night[1] - DAY_MIN
     : coming && coming[0] <= now && coming[1];
   if (end) {
-    const closes = closingFrom(end, spansAhead);
+    const closes = night || end >= DAY_MIN ? closingFrom(end, outlook) : end;
     const { lastEntryMin } = context;
     return {
       state: 'open',
@@ -99,7 +112,7 @@ export function statusAt(
       reason,
     };
   }
-  const opensAt = localTime(today, openingAfterToday(spansAhead));
+  const opensAt = localTime(today, openingAfterToday(outlook));
   return {
     state: 'closed',
     opensAt,

@@ -50,8 +50,8 @@ export class Reader {
     return this.at > from;
   }
 
-  since(from: number): Token[] {
-    return this.tokens.slice(from, this.at);
+  since(from: number): TokenKind[] {
+    return this.tokens.slice(from, this.at).map(({ kind }) => kind);
   }
 
   /** What was read since token `from`, or else the next token. */

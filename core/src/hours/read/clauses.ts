@@ -1,6 +1,6 @@
 import { isSeason } from '../match';
 import { DAY_MIN, mergeSpans, type Days, type Rule } from '../schedule';
-import { readDays } from './days';
+import { isDated, readDays } from './days';
 import type { Reader } from './Reader';
 import { readClosing, readOpening, SEPARATE } from './rule';
 import type { Place } from './tokens';
@@ -31,7 +31,7 @@ function readHeading(reader: Reader): Days | undefined {
 function readJoint(reader: Reader): Clause['joint'] {
   const from = reader.at;
   if (reader.skip(',', ';', 'line')) {
-    const kinds = reader.since(from).map(({ kind }) => kind);
+    const kinds = reader.since(from);
     return ([';', ','] as const).find(kind => kinds.includes(kind)) ?? 'line';
   }
   if (reader.sees('remark')) {
@@ -45,14 +45,19 @@ function readJoint(reader: Reader): Clause['joint'] {
   return announced || reader.sees('end') ? ';' : reader.fail(SEPARATE);
 }
 
+const seesBullet = (reader: Reader) =>
+  reader.sees('-') &&
+  reader.peek().text.length === 1 &&
+  reader.peek(1).start > reader.peek().end;
+
 export function readClauses(reader: Reader): Clause[] {
   const clauses: Clause[] = [];
   let joint: Clause['joint'] = ';';
   let heading: Days | undefined;
   reader.skip(',', ';', ':', 'line');
   while (!reader.sees('end')) {
-    if (joint === 'line' || !clauses.length) {
-      reader.take('-'); // A bullet.
+    if ((joint === 'line' || !clauses.length) && seesBullet(reader)) {
+      reader.next();
     }
     heading = readHeading(reader) ?? heading;
     const from = reader.at;
@@ -70,9 +75,7 @@ export function readClauses(reader: Reader): Clause[] {
     for (const days of alternatives.length ? alternatives : [[]]) {
       // "1 Jan, Mondays except holidays" does not open on 1 January.
       const firm =
-        effect === 'close' &&
-        alternatives.length > 1 &&
-        days.every(([first]) => 'to' in first);
+        effect === 'close' && alternatives.length > 1 && days.every(isDated);
       const rule = {
         days,
         except: firm ? [] : except,

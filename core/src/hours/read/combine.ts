@@ -1,6 +1,7 @@
 import { isSeason } from '../match';
-import { ALL_WEEK, type Rule } from '../schedule';
+import type { Rule } from '../schedule';
 import type { Clause } from './clauses';
+import { leavesWeekdaysInDoubt } from './seasons';
 import { Unreadable } from './tokens';
 import { names, sameHours, weekdaysOf } from './weekdays';
 
@@ -16,7 +17,10 @@ function impliedOpenings(
     rule => rule.effect !== 'until' && weekdaysOf(rule).length,
   );
   const opened = new Set(weekly.flatMap(weekdaysOf));
-  if (weekdaysOf(closing).every(weekday => opened.has(weekday))) {
+  if (
+    !names(closing.days, 'weekdays') ||
+    weekdaysOf(closing).every(weekday => opened.has(weekday))
+  ) {
     return [];
   }
   const usual = weekly.every(rule => sameHours(rule, weekly[0]))
@@ -57,17 +61,8 @@ function doubtAbout(rule: Rule, rules: Rule[], openings: Rule[]) {
       ? ''
       : 'Give the opening time too.';
   }
-  if (!rule.days.length || !rule.days.every(isSeason)) {
-    return '';
-  }
-  // After "Tue–Sun 10–18", "Jun–Aug 10–20" may or may not open on Mondays.
-  const yearRound = rules.filter(({ days }) => !days.some(isSeason));
-  const named = yearRound.flatMap(weekdaysOf);
-  const hasWeek = yearRound.some(
-    other => other.effect !== 'close' && weekdaysOf(other).length,
-  );
-  return hasWeek && ALL_WEEK.some(day => !named.includes(day))
-    ? 'Say which weekdays this season has.'
+  return leavesWeekdaysInDoubt(rule, rules)
+    ? 'Give this season’s whole week, with its closed days.'
     : '';
 }
 

@@ -29,13 +29,26 @@ function readExcept(reader: Reader, closing: boolean): Days[] {
     reader.at = rewind;
     return [];
   }
-  // In "Mondays except holidays, 1 Jan" the date is a closed day again.
-  const except = readDays(reader, closing, closing ? 1 : Infinity);
-  const unclosed =
-    reader.peek(rewind - reader.at).text === '(' && reader.peek().text !== ')';
-  if (closing && (unclosed || /^(and|&)$/i.test(reader.peek().text))) {
-    reader.fail('Give one kind of exception, and put it in brackets.', from);
+  if (!closing || reader.peek(-2).text === '(') {
+    return readExcepted(reader, closing, ')');
   }
+  // In "Mondays except holidays, 1 Jan" the date is a closed day again. After other exceptions it may be either.
+  const except = readExcepted(reader, closing, ',');
+  const selectors = except.flat(2);
+  const endsClearly = selectors.some(({ kind }) => kind === 'holiday')
+    ? selectors.length === 1
+    : except.length === 1 && !reader.sees(',');
+  return endsClearly
+    ? except
+    : reader.fail(
+        'Put the exception in brackets, to show where it ends.',
+        from,
+      );
+}
+
+function readExcepted(reader: Reader, closing: boolean, stopAt: string) {
+  const from = reader.at - 1;
+  const except = readDays(reader, closing, stopAt);
   return except.length ? except : reader.fail('Except on which days?', from);
 }
 
@@ -44,7 +57,8 @@ export function readClosing(reader: Reader): Body {
   let reason = reader.take('reason');
   reader.take(':');
   const alternatives = readDays(reader, true);
-  const spans = alternatives.length ? [] : readSpans(reader);
+  const spans =
+    alternatives.length || reader.listsClosed ? [] : readSpans(reader);
   if (reader.listsClosed) {
     reader.skip(':', 'closed');
   }
@@ -126,6 +140,14 @@ function readDaysAfterTimes(reader: Reader): Days[] {
   const end = reader.at;
   reader.skip(':', '-');
   const ownRule = seesSpan(reader) || reader.sees('closed') || reader.at > end;
+  // In "10–18, Tue–Sun, Mon closed" the list is split between two rules.
+  if (
+    afterComma &&
+    ownRule &&
+    reader.since(rewind).join(' ').includes('- weekday , weekday')
+  ) {
+    reader.fail(SEPARATE, rewind + 1);
+  }
   const theirs = alternatives.length > 0 && !(afterComma && ownRule);
   reader.at = theirs ? end : rewind;
   return theirs ? alternatives : [];

@@ -1,37 +1,13 @@
 import { dayAt, dayNumberOf } from '../day';
 import { isSeason, NO_MATCH, RANK, rankOn } from '../match';
-import { spansOverlap, type Days, type Rule } from '../schedule';
+import { spansOverlap, type Rule } from '../schedule';
 import type { Clause } from './clauses';
+import { carrySeasons } from './seasons';
 import { Unreadable } from './tokens';
-import { names, sameHours } from './weekdays';
+import { sameHours } from './weekdays';
 
 const LEAP_YEAR_START = dayNumberOf('2028-01-01');
 const NO_HOLIDAYS: string[] = [];
-
-/** In "Jun–Aug: Mon–Fri 10–18, Sat 10–16" the Saturday is a summer one. */
-function carrySeasons(clauses: Clause[]) {
-  let season: Days = [];
-  let carried = false;
-  for (const { rule, place, joint, heading } of clauses) {
-    carried &&= joint === ',';
-    if (rule.days.some(isSeason)) {
-      season = rule.effect === 'close' ? [] : rule.days.filter(isSeason);
-      carried =
-        season.length > 0 &&
-        isSeason(rule.days[0]) &&
-        names(rule.days, 'weekdays');
-    } else if (names(rule.days, 'weekdays') || !rule.days.length) {
-      if (heading || carried) {
-        rule.days = [...(heading ?? season), ...rule.days];
-      } else if (season.length && rule.effect !== 'close') {
-        throw new Unreadable(
-          place,
-          'Say which months this is for, or put it before the seasons.',
-        );
-      }
-    }
-  }
-}
 
 /** How two rules share a year: the days that each has alone, and who takes the rest. */
 function contest(earlier: Rule, later: Rule) {

@@ -33,6 +33,8 @@ const PHRASES = [
   'good friday',
   'easter (?:sun|mon)day',
   'except for',
+  'always open',
+  'late (?:opening|night)',
   '(?:all )?year[ -]round|all year',
   "o['’]clock",
 ];

@@ -86,12 +86,15 @@ define('clock', 'noon midday 12noon', 720);
 define('clock', 'midnight 12midnight', 0);
 define('meridiem', 'am', 0);
 define('meridiem', 'pm', 720);
-define('allDay', '24/7 24hours 24hoursaday 24hrs allday');
+define('allDay', '24/7 24hours 24hoursaday 24hrs allday alwaysopen');
 
 define('open', 'open opens');
 define('closed', 'closed off');
-define('except', 'except excluding exceptfor');
-define('filler', 'on the of in at during every each from also only late');
+define('except', 'except excluding exceptfor unless');
+define(
+  'filler',
+  'a on the of in at during every each from lateopening latenight',
+);
 define('filler', 'public bank national opening hours hrs h oclock');
 define('filler', 'temporarily allyear allyearround yearround');
 
