@@ -22,7 +22,7 @@ export type Routes = {
   PostDetail: { id: string };
   Tabs: undefined;
   PhotoZone: { postId: string };
-  ArGame: { postId: string };
+  ArGame: { postId: string; id: string };
   SignIn: undefined;
   RecordForm: { resource: Resource; id?: string; preset?: Preset };
   Holidays: undefined;

@@ -1,0 +1,6 @@
+export interface VideoViewProps {
+  uri: string;
+  label: string;
+  paused: boolean;
+  onError(): void;
+}

@@ -1,0 +1,37 @@
+@font-face {
+  font-family: Comfortaa-Bold;
+  src: url('@expo-google-fonts/comfortaa/700Bold/Comfortaa_700Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialIcons-Regular;
+  src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
+  font-display: block;
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  position: relative;
+  display: flex;
+  height: 100%;
+  margin: auto;
+  overflow: hidden;
+  background: Canvas;
+}
+
+/* On a wide window the app keeps a phone's width. */
+@media (min-width: 600px) {
+  body {
+    background: #04222b;
+  }
+
+  #root {
+    max-width: 430px;
+  }
+}
