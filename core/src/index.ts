@@ -1,4 +1,5 @@
 export * from './entities';
+export * from './game';
 export * from './geo';
 export * from './heading';
 export * from './hours';

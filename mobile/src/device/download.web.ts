@@ -1,0 +1,5 @@
+export const download = (uri: string, name: string) =>
+  Object.assign(document.createElement('a'), {
+    href: uri,
+    download: name,
+  }).click();

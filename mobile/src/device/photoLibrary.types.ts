@@ -1,0 +1,4 @@
+export type SavePhoto = (
+  uri: string,
+  name: string,
+) => Promise<'saved' | 'denied'>;
