@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { api, press, renderApp } from '../testing/renderApp';
+import { bundleAtlas, FAR_SHORE } from '../testing/bundledAtlas';
+import { deviceLocation } from '../testing/deviceLocation';
+import { CENTRE } from '../testing/fakeApi';
+import { api, press, renderApp, settle } from '../testing/renderApp';
 
 const openVenue = values =>
   renderApp(`street/exhibitions/${api.add('exhibitions', values).id}`);
@@ -61,6 +64,19 @@ test('a closure shows even when the usual hours are not understood', async () =>
   expect(screen.getByText('By appointment')).toBeVisible();
   expect(screen.getByText('Closed today for renovation')).toBeVisible();
   expect(table()).toEqual(['Today, Fri 25 Jun: Closed, Renovation']);
+});
+
+test('the walk round the lake, not the distance across it, decides the last-entry warning', async () => {
+  await bundleAtlas();
+  deviceLocation.moveTo(CENTRE);
+  await openVenue({ ...FAR_SHORE, hours: '10:00–12:40', lastEntryMin: 30 });
+  await settle(1000);
+
+  expect(screen.getByText('350 m')).toBeVisible();
+  expect(await screen.findByText(/^1[34] min walk$/)).toBeVisible();
+  expect(
+    screen.getByText(/arrive at 12:1[34], too late for last entry at 12:10/),
+  ).toBeVisible();
 });
 
 test('what an editor left out is not made up', async () => {
