@@ -6,6 +6,7 @@ import type { Context } from './context';
 import { auditLog } from './middleware/auditLog';
 import { authenticate } from './middleware/auth';
 import { answerProblems, noSuchRoute } from './middleware/problems';
+import { describeApi } from './openapi/document';
 import { authRoutes } from './routes/auth';
 import { contentRoutes } from './routes/content';
 import { markerRoutes } from './routes/markers';
@@ -25,13 +26,15 @@ export function createApp(context: Context, atlasDir: string): Express {
     .disable('etag')
     .set('trust proxy', config.trustedProxies);
   const reachDatabase = versionReader(db);
+  let api: object | undefined;
 
   // These come before the token is read, so an expired one does not matter.
   app.use(auditLog(log));
   app.get('/', (_req, res) => res.redirect('/app/'));
   app.use('/app', webAppRoutes(config, atlasDir));
-  app.use('/auth', neverStored, authRoutes(context));
-  app.get('/health', neverStored, async (_req, res) => {
+  app.use(['/auth', '/health'], neverStored);
+  app.use(authRoutes(context));
+  app.get('/health', async (_req, res) => {
     await reachDatabase();
     res.status(204).end();
   });
@@ -39,6 +42,7 @@ export function createApp(context: Context, atlasDir: string): Express {
   app.use(authenticate(context), publishedRoutes(context));
 
   app.use(neverStored, compression());
+  app.get('/openapi.json', (_req, res) => res.json((api ??= describeApi())));
   app.use(markerRoutes(context), parkRoutes(context));
   app.use(RESOURCES.map(resource => contentRoutes(context, resource)));
 

@@ -21,7 +21,6 @@ import { signInEnded } from '../middleware/auth';
 import { idempotencyKeyOf } from '../middleware/idempotency';
 import { jsonBody } from '../middleware/jsonBody';
 
-/** Mounted at /auth. */
 export function authRoutes({ db, secret }: Context): Router {
   const router = Router();
 
@@ -31,7 +30,7 @@ export function authRoutes({ db, secret }: Context): Router {
     profile: editorProfile.parse(account),
   });
 
-  router.post('/login', jsonBody, async (req, res) => {
+  router.post('/auth/login', jsonBody, async (req, res) => {
     const { email, password } = readInput(credentials, req.body);
     const allowances = allowancesFor(secret, email, req.ip ?? '');
     const account = await db.transaction('accounts', async sql => {
@@ -49,7 +48,7 @@ export function authRoutes({ db, secret }: Context): Router {
     res.json(signedIn(account, refreshToken));
   });
 
-  router.post('/refresh', jsonBody, async (req, res) => {
+  router.post('/auth/refresh', jsonBody, async (req, res) => {
     const { refreshToken } = readInput(refreshRequest, req.body);
     const retryKey = idempotencyKeyOf(req);
     const rotated = await db.transaction('accounts', sql =>
@@ -61,7 +60,7 @@ export function authRoutes({ db, secret }: Context): Router {
     res.json(signedIn(rotated.account, rotated.refreshToken));
   });
 
-  router.post('/logout', jsonBody, async (req, res) => {
+  router.post('/auth/logout', jsonBody, async (req, res) => {
     const { refreshToken } = readInput(refreshRequest, req.body);
     await db.transaction('accounts', sql =>
       revokeRefreshToken(sql, refreshToken),

@@ -1,0 +1,21 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import dotenv from 'dotenv';
+import { readManifest } from '../paths';
+import { serveCommand } from './serve';
+import { userCommand } from './user';
+
+dotenv.config({ quiet: true });
+
+const { description, version } = readManifest();
+
+new Command('park-guide')
+  .description(description)
+  .version(version)
+  .addCommand(serveCommand)
+  .addCommand(userCommand)
+  .parseAsync()
+  .catch((error: Error) => {
+    console.error(`error: ${error.message}`);
+    process.exitCode = 1;
+  });
