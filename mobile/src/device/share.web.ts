@@ -1,13 +1,12 @@
+import { download } from './download.web';
 import type { ShareFiles } from './share.types';
 
 const DOWNLOAD_START_MS = 60_000;
 
-function download(file: File) {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(file);
-  link.download = file.name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
+function save(file: File) {
+  const uri = URL.createObjectURL(file);
+  download(uri, file.name);
+  setTimeout(() => URL.revokeObjectURL(uri), DOWNLOAD_START_MS);
 }
 
 export const shareFiles: ShareFiles = async shared => {
@@ -25,6 +24,6 @@ export const shareFiles: ShareFiles = async shared => {
       (error: Error) => error.name === 'AbortError',
     ));
   if (!offered) {
-    files.forEach(download);
+    files.forEach(save);
   }
 };

@@ -1,0 +1,2 @@
+/** A phone app gets no say in being closed. Gives the function that lets go. */
+export const holdPageOpen = (): (() => void) => () => {};
