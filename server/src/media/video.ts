@@ -1,0 +1,121 @@
+import { open, type FileHandle } from 'node:fs/promises';
+import path from 'node:path';
+import { MAX_VIDEO_SEC, MB } from '@park-guide/core';
+import {
+  Conversion,
+  FilePathSource,
+  Input,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  QTFF,
+  StreamTarget,
+  type InputTrack,
+  type StreamTargetChunk,
+} from 'mediabunny';
+import { drawThumb } from './drawnThumb';
+import { newName } from './names';
+import { tooLarge, unusable, type Prepared } from './prepared';
+
+const EXPORT_AGAIN = 'Export it as MP4 with H.264 and AAC';
+
+/** One picture track and one sound track. Cameras log their position in others. */
+async function chooseTracks(input: Input) {
+  const video = await input.getPrimaryVideoTrack();
+  if (!video) {
+    throw unusable('has no picture, or is cut short');
+  }
+  const codec = await video.getCodec();
+  if (codec !== 'avc' && codec !== 'hevc') {
+    throw unusable(`has video that some phones cannot play. ${EXPORT_AGAIN}`);
+  }
+  // Beside its spatial sound, which has no known codec, an iPhone records stereo.
+  const sounds = await input.getAudioTracks();
+  const codecs = await Promise.all(sounds.map(track => track.getCodec()));
+  const sound = sounds.find((_, index) =>
+    /^(aac|mp3|pcm-)/.test(codecs[index] ?? ''),
+  );
+  if (sounds.length > 0 && !sound) {
+    throw unusable(`has sound that some phones cannot play. ${EXPORT_AGAIN}`);
+  }
+  return { video, tracks: sound ? [video, sound] : [video] };
+}
+
+// mediabunny's own file target overlooks the short write that fills a disk.
+const writerTo = (handle: FileHandle) =>
+  new WritableStream<StreamTargetChunk>({
+    async write({ data, position }) {
+      for (let done = 0; done < data.length;) {
+        done += (
+          await handle.write(data, done, data.length - done, position + done)
+        ).bytesWritten;
+      }
+    },
+  });
+
+/** Copies the packets as they are into a new MP4 that has no tags and its index first. */
+async function repack(input: Input, tracks: InputTrack[], file: string) {
+  const handle = await open(file, 'w');
+  try {
+    const keepChosen = (track: InputTrack) => ({
+      discard: !tracks.includes(track),
+    });
+    const conversion = await Conversion.init({
+      input,
+      output: new Output({
+        format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+        target: new StreamTarget(writerTo(handle), {
+          chunked: true,
+          chunkSize: MB / 4,
+        }),
+      }),
+      video: keepChosen,
+      audio: keepChosen,
+      copy: { mode: 'forced', shiftTolerance: Infinity },
+      tags: {},
+      showWarnings: false,
+    });
+    if (conversion.utilizedTracks.length < tracks.length) {
+      throw unusable(`cannot be kept whole as an MP4. ${EXPORT_AGAIN}`);
+    }
+    await conversion.execute();
+  } finally {
+    await handle.close();
+  }
+}
+
+export async function prepareVideo(
+  file: string,
+  dir: string,
+): Promise<Prepared> {
+  const input = new Input({
+    formats: [MP4, QTFF],
+    source: new FilePathSource(file, {
+      maxCacheSize: MB,
+      // A failed read ahead fails again, and is reported, once it is needed.
+      handleUnhandledError: () => {},
+    }),
+  });
+  try {
+    const { video, tracks } = await chooseTracks(input);
+    // Rounded, as an encoder pads the sound of a ten-minute clip by a few ms.
+    const durationSec = Math.max(
+      1,
+      Math.round(await input.computeDuration(tracks)),
+    );
+    if (durationSec > MAX_VIDEO_SEC) {
+      throw tooLarge(`must be at most ${MAX_VIDEO_SEC / 60} minutes long`);
+    }
+    const name = newName('mp4');
+    await repack(input, tracks, path.join(dir, name));
+    return {
+      name,
+      thumbName: await drawThumb('video', dir),
+      width: await video.getDisplayWidth(),
+      height: await video.getDisplayHeight(),
+      durationSec,
+    };
+  } finally {
+    input.dispose();
+  }
+}
