@@ -38,7 +38,7 @@ test('acceptance 1: create first post', async ({ page, phone, api }) => {
   expect(await api.list('posts')).toMatchObject([{ lat: 60.18, lng: 24.93 }]);
 
   await phone.tap('Park', 'tab');
-  await phone.tap('Ecology', 'tab');
+  await phone.tap('Ecology', 'radio');
   await expect(page.getByRole('button', { name: /^Reed bed/ })).toBeVisible();
   await phone.tap('Map', 'tab');
   await expect(page.getByRole('heading', { name: 'Park Map' })).toBeVisible();

@@ -24,7 +24,7 @@ test('acceptance 1: create first post', async () => {
   ]);
 
   await press('Park', 'tab');
-  await press('Ecology', 'tab');
+  await press('Ecology', 'radio');
   expect(
     await screen.findByRole('button', { name: /^Reed bed/ }),
   ).toBeVisible();

@@ -23,6 +23,7 @@ test('acceptance 6: replaced marker', async () => {
 
   act(() => fakeCamera.show(old));
   expect(await screen.findByText(UNKNOWN_MARKER)).toBeVisible();
+  await settle(1000);
   act(() => fakeCamera.show(storedPost().markerCode));
   expect(await screen.findByText('Perch and pike.')).toBeVisible();
 });

@@ -29,7 +29,7 @@ export function RecordForm({ park, resource, record, preset }: Props) {
   const focused = useIsFocused();
   const calendar = useCalendar(park);
   const askToDelete = useDeletion(resource);
-  const { queue, unsent } = useUploadQueue();
+  const { queue, unsent, failed } = useUploadQueue();
   const [outcome, setOutcome] = useState<'saved' | 'deleted' | null>(null);
   const { fields, body } = forms[resource];
   const noun = nouns[resource].one;
@@ -60,14 +60,14 @@ export function RecordForm({ park, resource, record, preset }: Props) {
           .join(' ');
   useLeaveGuard(loss);
 
-  // A saved form closes once its files are through, unless the editor has gone on typing.
+  // A saved form closes once its files are through, unless one fails or the editor carries on.
   useEffect(() => {
-    if (outcome === 'saved' && (edited || !focused)) {
+    if (outcome === 'saved' && (edited || failed || !focused)) {
       setOutcome(null);
     } else if (outcome && !loss) {
       navigation.goBack();
     }
-  }, [outcome, edited, focused, loss, navigation]);
+  }, [outcome, edited, failed, focused, loss, navigation]);
 
   return (
     <Screen
@@ -94,7 +94,7 @@ export function RecordForm({ park, resource, record, preset }: Props) {
           <SaveBar
             fields={fields}
             saving={saving}
-            failure={failure}
+            failure={failure || failed}
             note={id ? unsent : ''}
             onSave={submit}
           />

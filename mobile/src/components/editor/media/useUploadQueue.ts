@@ -9,12 +9,14 @@ export function ownerOf(resource: Resource, id?: string): Owner | undefined {
   return id && resource === 'exhibitions' ? { exhibitionId: id } : undefined;
 }
 
-/** A form's uploads, which stop when it closes. `unsent` is a sentence, or empty. */
+/** A form's uploads, which stop when it closes. `unsent` and `failed` are sentences, or empty. */
 export function useUploadQueue() {
   const [queue] = useState(createUploadQueue);
-  const count = useSyncExternalStore(
-    queue.uploads.subscribe,
-    () => queue.uploads.get().length,
+  const { subscribe, get } = queue.uploads;
+  // Not the list itself, or each tick of progress would redraw the whole form.
+  const count = useSyncExternalStore(subscribe, () => get().length);
+  const stuck = useSyncExternalStore(subscribe, () =>
+    get().find(({ failure }) => failure),
   );
   useEffect(() => queue.clear, [queue]);
   return {
@@ -23,5 +25,6 @@ export function useUploadQueue() {
       count > 0
         ? `${countOf(count, 'file is', 'files are')} not uploaded yet.`
         : '',
+    failed: stuck ? `${stuck.file.name} could not be uploaded.` : '',
   };
 }
