@@ -10,6 +10,7 @@ import { describeApi } from './openapi/document';
 import { authRoutes } from './routes/auth';
 import { contentRoutes } from './routes/content';
 import { markerRoutes } from './routes/markers';
+import { mediaRoutes } from './routes/media';
 import { parkRoutes } from './routes/park';
 import { publishedRoutes } from './routes/published';
 import { webAppRoutes } from './routes/webApp';
@@ -43,7 +44,7 @@ export function createApp(context: Context, atlasDir: string): Express {
 
   app.use(neverStored, compression());
   app.get('/openapi.json', (_req, res) => res.json((api ??= describeApi())));
-  app.use(markerRoutes(context), parkRoutes(context));
+  app.use(markerRoutes(context), mediaRoutes(context), parkRoutes(context));
   app.use(RESOURCES.map(resource => contentRoutes(context, resource)));
 
   return app.use(noSuchRoute, answerProblems(log));

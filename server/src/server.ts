@@ -6,6 +6,7 @@ import { openDatabase } from './db/open';
 import { deleteExpired } from './db/upkeep';
 import { listen } from './listen';
 import { createLog } from './log';
+import { sweepFiles } from './media/sweep';
 import { ensureAtlas } from './park/atlas';
 import { readPark } from './park/folder';
 import { setUp } from './setUp';
@@ -15,6 +16,7 @@ const UPKEEP_EVERY_MS = 3_600_000;
 async function upkeep(context: Context): Promise<void> {
   try {
     await deleteExpired(context.db);
+    await sweepFiles(context);
   } catch (error) {
     context.log.warn({ err: error }, 'upkeep failed');
   }

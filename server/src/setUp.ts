@@ -4,7 +4,10 @@ import { hashPassword } from './auth/passwords';
 import type { Context } from './context';
 import type { Sql } from './db/database';
 import { lockSetUp } from './db/migrate';
+import { withStaging } from './media/staging';
+import type { ParkFacility } from './park/folder';
 import { syncFacilities } from './park/syncFacilities';
+import { loadSample } from './sample/loadSample';
 
 async function addSampleEditor(sql: Sql) {
   const email = 'editor@example.org';
@@ -26,17 +29,20 @@ async function addSampleEditor(sql: Sql) {
  */
 export const setUp = (
   context: Context,
-  facilities: Parameters<typeof syncFacilities>[1],
+  facilities: ParkFacility[],
   sample: boolean,
 ) =>
-  context.db.transaction('owner', async sql => {
-    await lockSetUp(sql);
-    await syncFacilities(sql, facilities);
-    const [firstStart] = await sql(
-      'INSERT INTO park_settings DEFAULT VALUES ON CONFLICT DO NOTHING RETURNING only_row',
-    );
-    if (!firstStart || !sample) {
-      return null;
-    }
-    return addSampleEditor(sql);
-  });
+  withStaging(context, staging =>
+    context.db.transaction('owner', async sql => {
+      await lockSetUp(sql);
+      await syncFacilities(sql, facilities);
+      const [firstStart] = await sql(
+        'INSERT INTO park_settings DEFAULT VALUES ON CONFLICT DO NOTHING RETURNING only_row',
+      );
+      if (!firstStart || !sample) {
+        return null;
+      }
+      await loadSample(context, sql, staging);
+      return addSampleEditor(sql);
+    }),
+  );

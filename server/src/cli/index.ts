@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import dotenv from 'dotenv';
 import { readManifest } from '../paths';
+import { parkCommand } from './park';
 import { serveCommand } from './serve';
 import { userCommand } from './user';
 
@@ -14,6 +15,7 @@ new Command('park-guide')
   .version(version)
   .addCommand(serveCommand)
   .addCommand(userCommand)
+  .addCommand(parkCommand)
   .parseAsync()
   .catch((error: Error) => {
     console.error(`error: ${error.message}`);

@@ -62,8 +62,8 @@ function schemasOf(resource: Resource): Record<string, z.ZodType> {
 export function describeSchemas() {
   const all: Record<string, z.ZodType> = {
     ...Object.assign({}, ...RESOURCES.map(schemasOf)),
-    NewMedia: resources.media.input
-      .extend({ postId: z.guid(), exhibitionId: z.guid() })
+    NewMedia: resources.media.record
+      .pick({ postId: true, exhibitionId: true, altText: true })
       .partial()
       .extend({ file: z.file() }),
     Park: parkRecord,

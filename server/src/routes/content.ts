@@ -1,6 +1,7 @@
 import {
   readNew,
   readPatch,
+  type Media,
   type RecordOf,
   type Resource,
 } from '@park-guide/core';
@@ -16,6 +17,8 @@ import {
   updateRecord,
 } from '../db/records';
 import { Refusal } from '../errors';
+import { signDrafts } from '../media/signatures';
+import { sweepFiles } from '../media/sweep';
 import { requireEditor, roleOf } from '../middleware/auth';
 import { writeOnce } from '../middleware/idempotency';
 import { jsonBody } from '../middleware/jsonBody';
@@ -51,7 +54,10 @@ export function contentRoutes(context: Context, resource: Resource): Router {
   const all = router.route(`/${resource}`);
   const one = router.route(`/${resource}/:id`);
 
-  const present = async (_sql: Sql, records: RecordOf<Resource>[]) => records;
+  const present = async (sql: Sql, records: RecordOf<Resource>[]) =>
+    resource === 'media'
+      ? signDrafts(context, sql, records as Media[])
+      : records;
 
   all.get(requireEditor, async (req, res) => {
     const records = await db.transaction(roleOf(req), async sql =>
@@ -98,6 +104,7 @@ export function contentRoutes(context: Context, resource: Resource): Router {
     if (!deleted) {
       throw noSuchRecord();
     }
+    await sweepFiles(context);
     res.status(204).end();
   });
 
