@@ -1,0 +1,125 @@
+import { RAD_PER_DEG } from '@park-guide/core';
+import type { Frame, Point } from '../tiles/grid';
+import type { NameKind } from '../tiles/kinds';
+import type { NameSpot } from '../tiles/names';
+import { cornersOf, overlap, type Box } from './boxes';
+import { wrapName } from './wrapName';
+
+export const LINE_HEIGHT = 1.2;
+const MARGIN_DP = 3;
+const WIDEST_LINE_EM = 8.5;
+/** The same name is not written twice within this distance. */
+const REPEAT_DP = 280;
+
+/** In order of precedence. A name shows once its feature is `fromDp` across. */
+const RULES: Record<
+  NameKind,
+  { fontDp: number; fromDp: number; growDp?: number }
+> = {
+  water: { fontDp: 11, fromDp: 32, growDp: 7 },
+  landmark: { fontDp: 10.5, fromDp: 20, growDp: 3 },
+  park: { fontDp: 10.5, fromDp: 44, growDp: 4 },
+  road: { fontDp: 10.5, fromDp: 0 },
+  district: { fontDp: 13, fromDp: 0 },
+  street: { fontDp: 10, fromDp: 0 },
+};
+const PRECEDENCE = Object.keys(RULES);
+/** Closer in than this, streets are named; further out, districts. */
+const STREET_SCALE_M_PER_DP = 2;
+
+export interface Label extends Box {
+  name: string;
+  kind: NameKind;
+  lines: string[];
+  fontDp: number;
+}
+
+export type MeasureText = (
+  text: string,
+  kind: NameKind,
+  fontDp: number,
+) => number;
+
+/** The ways to write one name, best first. */
+function optionsFor(
+  spot: NameSpot & Point,
+  metresPerDp: number,
+  measure: MeasureText,
+): Label[] {
+  const { name, kind } = spot;
+  const { fromDp, growDp = 0, ...rule } = RULES[kind];
+  const sizeDp = spot.sizeM / metresPerDp;
+  const hidden = metresPerDp < STREET_SCALE_M_PER_DP ? 'district' : 'street';
+  if (kind === hidden || sizeDp < fromDp) {
+    return [];
+  }
+
+  const fontDp = rule.fontDp + Math.round(growDp * Math.min(1, sizeDp / 400));
+  const widthOf = (text: string) => measure(text, kind, fontDp);
+  const alongStreet = kind === 'road' || kind === 'street';
+  const lines = alongStreet
+    ? [name]
+    : wrapName(name, fontDp * WIDEST_LINE_EM, widthOf);
+  const width = Math.max(...lines.map(widthOf)) + 2 * MARGIN_DP;
+  const height = lines.length * fontDp * LINE_HEIGHT + 2 * MARGIN_DP;
+  const angle = spot.angleDeg * RAD_PER_DEG;
+  const movedBy = (dx: number, dy: number) => ({
+    name,
+    kind,
+    lines,
+    fontDp,
+    width,
+    height,
+    angle,
+    x: spot.x + dx,
+    y: spot.y + dy,
+  });
+
+  if (alongStreet) {
+    const slack = (sizeDp - width) / 2;
+    return (slack < 0 ? [] : [0, -0.5, 0.5, -1, 1]).map(share =>
+      movedBy(share * slack * Math.cos(angle), share * slack * Math.sin(angle)),
+    );
+  }
+  const step = Math.min(height, sizeDp / 2);
+  return [
+    movedBy(0, 0),
+    movedBy(0, step),
+    movedBy(0, -step),
+    movedBy(step, 0),
+    movedBy(-step, 0),
+  ];
+}
+
+/**
+ * Chooses one zoom's labels for the whole map at once. Every tile then draws
+ * its part of the same layout, so none collide and none end at a tile's edge.
+ */
+export function placeLabels(
+  spots: (NameSpot & Point)[],
+  { frame, metresPerDp }: { frame: Frame; metresPerDp: number },
+  measure: MeasureText,
+): Label[] {
+  const placed: Label[] = [];
+  const clash = (a: Label, b: Label) =>
+    (a.name === b.name && Math.hypot(a.x - b.x, a.y - b.y) < REPEAT_DP) ||
+    overlap(a, b);
+  const fits = (label: Label) =>
+    cornersOf(label).every(
+      ({ x, y }) =>
+        x > frame.left && x < frame.right && y > frame.top && y < frame.bottom,
+    ) && !placed.some(other => clash(label, other));
+
+  const ranked = spots.toSorted(
+    (a, b) =>
+      PRECEDENCE.indexOf(a.kind) - PRECEDENCE.indexOf(b.kind) ||
+      b.sizeM - a.sizeM,
+  );
+  for (const spot of ranked) {
+    const label = optionsFor(spot, metresPerDp, measure).find(fits);
+    if (label) {
+      placed.push(label);
+    }
+  }
+  return placed;
+}
