@@ -1,5 +1,5 @@
 import { magneticField } from 'magvar';
-import type { LatLng } from '../geo';
+import { type LatLng, RAD_PER_DEG } from '../geo';
 
 export interface EarthField {
   /** How far magnetic north lies east of true north. */
@@ -23,3 +23,10 @@ export function earthFieldAt({ lat, lng }: LatLng, timeMs: number): EarthField {
     dipDeg: inclination,
   };
 }
+
+/** In µT: east, magnetic north, up. */
+export const fieldVector = ({ fieldUt, dipDeg }: EarthField) => [
+  0,
+  fieldUt * Math.cos(dipDeg * RAD_PER_DEG),
+  -fieldUt * Math.sin(dipDeg * RAD_PER_DEG),
+];

@@ -1,83 +1,74 @@
-import { RAD_PER_DEG, wrap180 } from '../geo';
-import type { EarthField } from './earthField';
-import { createLeveller } from './level';
-import { azimuthDeg, type Pointing, pointingOf } from './pointing';
-import {
-  magnitude,
-  type Quaternion,
-  rotate,
-  turnAttitude,
-  uprighting,
-  type Vector,
-} from './rotation';
-
-/** Device axes: x right, y top, z out of the screen. */
-export interface MotionSample {
-  timeSec: number;
-  /** m/s², +9.8 along up at rest. */
-  accel?: Vector;
-  /** rad/s, bias removed. */
-  gyro?: Vector;
-  /** µT, calibrated. */
-  mag?: Vector;
-  /** The phone's own: turns device vectors into east, magnetic north, up. */
-  attitude?: Quaternion;
-  /** What the phone says of its compass. */
-  claimedAccuracyDeg?: number;
-}
+import { CALIBRATE_ABOVE_DEG } from './calibrationHint';
+import { type EarthField, fieldVector } from './earthField';
+import { ACCURACY_PER_DOUBT } from './fieldReader';
+import { createGyroCompass } from './gyroCompass';
+import { createPlainCompass } from './plainCompass';
+import { type Pointing, pointingOf } from './pointing';
+import { invert, type Quaternion, rotate, turnAttitude } from './rotation';
+import { createStepper, type MotionSample } from './sample';
 
 export interface Heading extends Pointing {
+  /** The error is seldom larger. 180 until there is something to go by. */
   accuracyDeg: number;
 }
 
+export type HeadingFilter = ReturnType<typeof createHeadingFilter>;
+
+/** Finds where the rear camera looks, from true north, with whichever sensors report. */
 export function createHeadingFilter(earth: EarthField) {
-  let level = createLeveller();
-  let lastSec = -Infinity;
-  let offsetDeg = 0;
-  let variance = 1e9;
-  let heading: Heading = { bearingDeg: 0, elevationDeg: 0, accuracyDeg: 180 };
+  const stepper = createStepper();
+  const gyroCompass = createGyroCompass();
+  let plainCompass = createPlainCompass();
+  let best: { attitude: Quaternion; accuracyDeg: number } | undefined;
+  let claimedDeg = 0;
+
+  const heading = (): Heading =>
+    best
+      ? {
+          ...pointingOf(turnAttitude(best.attitude, earth.declinationDeg)),
+          accuracyDeg: Math.min(180, Math.max(best.accuracyDeg, claimedDeg)),
+        }
+      : { bearingDeg: 0, elevationDeg: 0, accuracyDeg: 180 };
 
   return {
-    moveTo(field: EarthField) {
-      earth = field;
+    update(sample: MotionSample): Heading {
+      const step = stepper.next(sample);
+      const { gyro, attitude, stepSec, gapSec } = step;
+      // An attitude implies where gravity and the field lie.
+      const accel =
+        step.accel ?? (attitude && rotate(invert(attitude), [0, 0, 9.8]));
+      const mag =
+        step.mag ?? (attitude && rotate(invert(attitude), fieldVector(earth)));
+      claimedDeg = sample.claimedAccuracyDeg || 0;
+
+      if (gapSec > 0) {
+        gyroCompass.interrupt(gapSec);
+        plainCompass = createPlainCompass();
+      }
+      if (gyro && accel) {
+        // A phone's good opinion of its compass means little, but a poor one is believed.
+        const claimedDoubtDeg =
+          claimedDeg > CALIBRATE_ABOVE_DEG
+            ? claimedDeg / ACCURACY_PER_DOUBT
+            : 0;
+        const readings = { gyro, accel, mag, claimedDoubtDeg };
+        best = gyroCompass.update(readings, earth, stepSec) ?? best;
+      } else if (accel && mag) {
+        gyroCompass.interrupt(stepSec);
+        best = plainCompass(accel, mag, earth, stepSec);
+        // Never smoothed: a browser reports an attitude once, and then only on a change.
+        best.attitude = attitude ?? best.attitude;
+      }
+      return heading();
     },
-    update({
-      timeSec,
-      accel,
-      gyro,
-      mag,
-      attitude,
-      claimedAccuracyDeg = 10,
-    }: MotionSample): Heading {
-      let stepSec = timeSec - lastSec;
-      lastSec = timeSec;
-      if (stepSec <= 0 || stepSec > 0.5 || !gyro) {
-        level = createLeveller();
-        variance = 1e9;
-        stepSec = 1 / 60;
-      }
-      if (accel && mag) {
-        const levelled = gyro ? level(gyro, accel, stepSec) : uprighting(accel);
-        const field = rotate(levelled, mag);
-        const dipDeg = -Math.asin(field[2] / magnitude(field)) / RAD_PER_DEG;
-        const oddness = Math.hypot(
-          (magnitude(field) - earth.fieldUt) / 10,
-          (dipDeg - earth.dipDeg) / 5,
-        );
-        variance += 0.3 * stepSec;
-        const gain =
-          variance / (variance + (25 * (1 + oddness ** 4)) / stepSec);
-        offsetDeg += gain * wrap180(-azimuthDeg(field) - offsetDeg);
-        variance *= 1 - gain;
-        attitude = turnAttitude(levelled, offsetDeg);
-      }
-      if (attitude) {
-        heading = {
-          ...pointingOf(turnAttitude(attitude, earth.declinationDeg)),
-          accuracyDeg: claimedAccuracyDeg,
-        };
-      }
-      return heading;
+
+    /** Says that the sensors have stopped, so that the gap is not taken for a clock change. */
+    pause: stepper.pause,
+
+    /** Carries on under another part of the Earth's field. */
+    moveTo(field: EarthField): Heading {
+      earth = field;
+      return heading();
     },
   };
 }

@@ -8,10 +8,12 @@ export interface Pointing {
 }
 
 // Between these camera slopes the top edge takes over the bearing.
-const UPRIGHT_DEG = 50;
+const UPRIGHT_DEG = 61;
 const FLAT_DEG = 70;
 
 export const azimuthDeg = (v: Vector) => Math.atan2(v[0], v[1]) / RAD_PER_DEG;
+export const slopeDeg = (v: Vector) =>
+  Math.atan2(v[2], Math.hypot(v[0], v[1])) / RAD_PER_DEG;
 
 /**
  * Where the rear camera looks. One that looks at the ground has no bearing to
@@ -21,8 +23,7 @@ export const azimuthDeg = (v: Vector) => Math.atan2(v[0], v[1]) / RAD_PER_DEG;
 export function pointingOf(attitude: Quaternion): Pointing {
   const camera = rotate(attitude, [0, 0, -1]);
   const edge = rotate(attitude, [0, camera[2] > 0 ? -1 : 1, 0]);
-  const elevationDeg =
-    Math.atan2(camera[2], Math.hypot(camera[0], camera[1])) / RAD_PER_DEG;
+  const elevationDeg = slopeDeg(camera);
   const flatness =
     (Math.abs(elevationDeg) - UPRIGHT_DEG) / (FLAT_DEG - UPRIGHT_DEG);
   const ahead = mix(camera, edge, Math.min(1, Math.max(0, flatness)));

@@ -1,8 +1,9 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { usePosition } from '../context/PositionContext';
 import { motion } from '../device/motion';
 import { compass } from '../lib/compass';
 import { usePark } from '../lib/park';
+import { useStore } from '../lib/store';
 
 /**
  * Where the rear camera looks, from true north. The angles are shared values, so
@@ -24,6 +25,6 @@ export function useHeading(active: boolean) {
     [active, placed],
   );
 
-  const state = useSyncExternalStore(compass.subscribe, compass.getState);
+  const state = useStore(compass.state);
   return { ...compass.angles, ...state, request: motion.request };
 }

@@ -2,33 +2,35 @@ import {
   createCalibrationHint,
   createHeadingFilter,
   earthFieldAt,
+  type HeadingFilter,
   type LatLng,
   type Pointing,
-  wrap360,
 } from '@park-guide/core';
 import { makeMutable } from 'react-native-reanimated';
 import { motion } from '../device/motion';
+import { createStore } from './store';
 
-export interface CompassState {
+interface CompassState {
   status: 'waiting' | 'ready' | 'none';
   needsCalibration: boolean;
 }
 
 const angles = { bearingDeg: makeMutable(0), elevationDeg: makeMutable(0) };
-const listeners = new Set<() => void>();
-let state: CompassState = { status: 'waiting', needsCalibration: false };
+const state = createStore<CompassState>({
+  status: 'waiting',
+  needsCalibration: false,
+});
 
 // Outlives every screen, so that what it has learned does too.
-let filter: ReturnType<typeof createHeadingFilter> | undefined;
-let declinationDeg = 0;
-let sensed: Pointing | undefined;
+let filter: HeadingFilter;
+let showsFilter = false;
 let holders = 0;
 let stopSensors: () => void;
 
 function announce(status: CompassState['status'], needsCalibration = false) {
-  if (status !== state.status || needsCalibration !== state.needsCalibration) {
-    state = { status, needsCalibration };
-    listeners.forEach(listener => listener());
+  const last = state.get();
+  if (status !== last.status || needsCalibration !== last.needsCalibration) {
+    state.set({ status, needsCalibration });
   }
 }
 
@@ -41,17 +43,13 @@ function startSensors() {
   const needsCalibration = createCalibrationHint();
   return motion.watch({
     onSample(sample) {
-      const heading = filter?.update(sample);
-      if (heading) {
-        point((sensed = heading));
-        announce(
-          'ready',
-          needsCalibration(heading.accuracyDeg, sample.timeSec),
-        );
-      }
+      const heading = filter.update(sample);
+      showsFilter = true;
+      point(heading);
+      announce('ready', needsCalibration(heading.accuracyDeg, sample.timeSec));
     },
     onPointing(pointing) {
-      sensed = undefined;
+      showsFilter = false;
       point(pointing);
       announce('ready');
     },
@@ -62,27 +60,16 @@ function startSensors() {
 /** The app's one compass. Screens reach it through `useHeading`. */
 export const compass = {
   angles,
-  getState: () => state,
-  subscribe(listener: () => void) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
-  /** Says where on Earth the phone is. There is no heading until then. */
+  state,
+  /** Says where on Earth the phone is. Comes before `hold`. */
   moveTo(place: LatLng) {
     const earth = earthFieldAt(place, Date.now());
     filter ??= createHeadingFilter(earth);
-    filter.moveTo(earth);
+    const heading = filter.moveTo(earth);
     // A browser sends nothing while it is held still.
-    if (sensed) {
-      const turnDeg = earth.declinationDeg - declinationDeg;
-      point(
-        (sensed = {
-          ...sensed,
-          bearingDeg: wrap360(sensed.bearingDeg + turnDeg),
-        }),
-      );
+    if (showsFilter) {
+      point(heading);
     }
-    declinationDeg = earth.declinationDeg;
   },
   /** Keeps the sensors running until the returned function is called. */
   hold() {
@@ -92,7 +79,8 @@ export const compass = {
     return () => {
       if (--holders === 0) {
         stopSensors();
-        announce(state.status === 'none' ? 'none' : 'waiting');
+        filter.pause();
+        announce(state.get().status === 'none' ? 'none' : 'waiting');
       }
     };
   },

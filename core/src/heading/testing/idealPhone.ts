@@ -1,5 +1,4 @@
-import { RAD_PER_DEG } from '../../geo';
-import type { EarthField } from '../earthField';
+import { type EarthField, fieldVector } from '../earthField';
 import {
   attitudeOfAngles,
   compose,
@@ -36,17 +35,12 @@ export function idealReadings(
   const attitude = attitudeAt(earth, to);
   const [w, ...axis] = compose(invert(attitudeAt(earth, from)), attitude);
   const sine = magnitude(axis);
-  const dip = earth.dipDeg * RAD_PER_DEG;
   return {
     attitude,
     accel: rotate(invert(attitude), [0, 0, GRAVITY]),
     gyro: axis.map(
       part => sine && (2 * Math.atan(sine / w) * part) / sine / stepSec,
     ),
-    mag: rotate(invert(attitude), [
-      0,
-      earth.fieldUt * Math.cos(dip),
-      -earth.fieldUt * Math.sin(dip),
-    ]),
+    mag: rotate(invert(attitude), fieldVector(earth)),
   };
 }
