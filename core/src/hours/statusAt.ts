@@ -1,7 +1,7 @@
 import { clockOf, MINUTE_MS } from '../time/calendar';
 import { dayAt, dayNumberOf, pairAt } from './day';
 import { planOf, type HoursContext } from './dayPlan';
-import { DAY_MIN, type Schedule, type Span } from './schedule';
+import { DAY_MIN, type Schedule } from './schedule';
 
 /** Times are park-local `YYYY-MM-DDTHH:mm`, and null when none is in sight. */
 export type HoursStatus =

@@ -97,7 +97,7 @@ async function download(url: string) {
     if (wanted()) {
       entry.set(readyAt(uri));
     } else {
-      await files.remove(nameOf(url));
+      await discard([nameOf(url)], 'failed');
     }
   } catch {
     entry.set(lacking('failed'));
