@@ -17,20 +17,20 @@ interface Stroke {
 
 const PARAPETS: Stroke[] = [
   { kind: 'path', ink: 'bridge', width: 4, untilM: 2, casing: true },
-  { kind: 'trail', ink: 'bridge', width: 6.2, untilM: 4, casing: true },
+  { kind: 'trail', ink: 'bridge', width: 6.8, untilM: 4, casing: true },
   { kind: 'path', ink: 'trailBed', width: 2.8, untilM: 2 },
 ];
 
 /** From the bottom up. Casings come before every fill, so that streets run together. */
 const STROKES: Stroke[] = [
   { kind: 'stream', ink: 'water', width: 3 },
-  { kind: 'rail', ink: 'rail', width: 0.7 },
+  { kind: 'rail', ink: 'rail', width: 0.9 },
   { kind: 'rail', ink: 'rail', width: 2.6, dash: [0.5, 4.5], untilM: 2 },
   { kind: 'path', ink: 'path', width: 0.8, dash: [2.4, 1.8], untilM: 2 },
   { kind: 'lane', ink: 'streetEdge', width: 4.2, untilM: 3, casing: true },
   { kind: 'street', ink: 'streetEdge', width: 9.4, casing: true },
-  { kind: 'trail', ink: 'trailBed', width: 4.4 },
-  { kind: 'trail', ink: 'trail', width: 1, dash: [3.4, 2.6], untilM: 4 },
+  { kind: 'trail', ink: 'trailBed', width: 5 },
+  { kind: 'trail', ink: 'trail', width: 1.15, dash: [3.4, 2.6], untilM: 4 },
   { kind: 'steps', ink: 'path', width: 3, dash: [0.7, 0.9], untilM: 1.5 },
   { kind: 'lane', ink: 'street', width: 3.2, untilM: 3 },
   { kind: 'street', ink: 'street', width: 8 },

@@ -17,7 +17,7 @@ const RULES: Record<
   { fontDp: number; fromDp: number; growDp?: number }
 > = {
   water: { fontDp: 11, fromDp: 32, growDp: 7 },
-  landmark: { fontDp: 10.5, fromDp: 20, growDp: 3 },
+  landmark: { fontDp: 10.5, fromDp: 13, growDp: 3 },
   park: { fontDp: 10.5, fromDp: 44, growDp: 4 },
   road: { fontDp: 10.5, fromDp: 0 },
   district: { fontDp: 13, fromDp: 0 },

@@ -1,23 +1,37 @@
-import { encode } from 'fast-png';
+import { promisify } from 'node:util';
+import { crc32, deflate } from 'node:zlib';
 import type { Palette } from './palettes';
 
 const MOST_COLOURS = 255;
 /** A soft edge's colour takes the nearest known one within this distance in RGB. */
 const CLOSE_ENOUGH = 20;
 
+const SIGNATURE = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1');
+const INDEXED_8_BIT = Buffer.of(8, 3, 0, 0, 0);
+
+function uint32(value: number) {
+  const bytes = Buffer.alloc(4);
+  bytes.writeUInt32BE(value);
+  return bytes;
+}
+
+function chunk(type: string, ...content: Buffer[]) {
+  const body = Buffer.concat([Buffer.from(type), ...content]);
+  return [uint32(body.length - type.length), body, uint32(crc32(body))];
+}
+
 /**
- * Encodes square RGBA images as indexed PNGs that share one growing palette. A
- * general quantiser picks colours image by image, which shifts the flat ones
- * and shows the tiles as a chequerboard.
+ * Encodes square RGBA images as indexed PNGs that share one growing palette.
+ * sharp picks colours image by image, which shifts the flat ones and shows the
+ * tiles as a chequerboard, and encoders written in JavaScript double the build's time.
  */
 export function createPngEncoder(inks: Palette) {
   const palette = [...new Set(Object.values(inks))].map(hex => [
     ...Buffer.from(hex.slice(1), 'hex'),
   ]);
-  /** For each RGB value met so far, one more than its place in the palette. */
-  const known = new Uint8Array(2 ** 24);
+  const places = new Map<number, number>();
 
-  function placeOf(red: number, green: number, blue: number) {
+  function placeOf([red, green, blue]: Uint8ClampedArray) {
     const gaps = palette.map(
       ([r, g, b]) => (r - red) ** 2 + (g - green) ** 2 + (b - blue) ** 2,
     );
@@ -27,16 +41,35 @@ export function createPngEncoder(inks: Palette) {
       : gaps.indexOf(least);
   }
 
-  return (rgba: Uint8ClampedArray, side: number): Uint8Array => {
-    const data = new Uint8Array(side * side);
-    for (let pixel = 0, at = 0; pixel < data.length; pixel++, at += 4) {
-      const rgb = rgba[at] * 65536 + rgba[at + 1] * 256 + rgba[at + 2];
-      known[rgb] ||= placeOf(rgba[at], rgba[at + 1], rgba[at + 2]) + 1;
-      data[pixel] = known[rgb] - 1;
+  /** Each row starts with a zero, for "not filtered". */
+  function toRows(rgba: Uint8ClampedArray, side: number) {
+    const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, side * side);
+    const rows = new Uint8Array((side + 1) * side);
+    let colour = 0;
+    let place = 0;
+    for (let row = 0, at = 0; row < side; row++) {
+      for (const end = at + side; at < end; at++) {
+        if (pixels[at] !== colour) {
+          colour = pixels[at];
+          if (!places.has(colour)) {
+            places.set(colour, placeOf(rgba.subarray(at * 4)));
+          }
+          place = places.get(colour)!;
+        }
+        rows[at + row + 1] = place;
+      }
     }
-    return encode(
-      { width: side, height: side, channels: 1, data, palette },
-      { zlib: { level: 6 } },
-    );
+    return rows;
+  }
+
+  return async (rgba: Uint8ClampedArray, side: number): Promise<Buffer> => {
+    const rows = toRows(rgba, side);
+    return Buffer.concat([
+      SIGNATURE,
+      ...chunk('IHDR', uint32(side), uint32(side), INDEXED_8_BIT),
+      ...chunk('PLTE', Buffer.from(palette.flat())),
+      ...chunk('IDAT', await promisify(deflate)(rows)),
+      ...chunk('IEND'),
+    ]);
   };
 }

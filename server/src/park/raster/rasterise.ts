@@ -101,7 +101,7 @@ export async function rasterise(
       for (const { theme, palette, toPng } of themes) {
         paintSheet(pen, sheet, palette);
         paintLabels(pen, sheet, palette, { labels, typefaces });
-        for (const tile of parts) {
+        const saving = parts.map(async tile => {
           const [left, top] = [tile.x % across, tile.y % across];
           const { data } = pen.getImageData(
             left * TILE_PX,
@@ -112,9 +112,10 @@ export async function rasterise(
           await writeInto(
             outDir,
             `${theme}/${keyOf(tile)}.png`,
-            toPng(data, TILE_PX),
+            await toPng(data, TILE_PX),
           );
-        }
+        });
+        await Promise.all(saving);
       }
     }
   }

@@ -1,5 +1,11 @@
-import type { Feature, Geometry } from 'geojson';
-import { anchorOf, indexAreas, isArea, type MapFeature } from '../features';
+import type { Feature, Geometry, Position } from 'geojson';
+import {
+  anchorOf,
+  indexAreas,
+  isArea,
+  linesOf,
+  type MapFeature,
+} from '../features';
 import { areaKind, isBridge, isOutOfSight, lineKind } from './kinds';
 import { findNameSpots } from './names';
 
@@ -32,6 +38,11 @@ export function sortIntoLayers(all: MapFeature[]): Layers {
       .filter(isArea)
       .filter(({ tags }) => ['park', 'wood'].includes(areaKind(tags) ?? '')),
   );
+  const isInPark = (point: Position) => parksAt(point).length > 0;
+  // By its ends too, for the bridge that joins two parks.
+  const runsThroughPark = (feature: MapFeature) =>
+    isInPark(anchorOf(feature)) ||
+    linesOf(feature).every(line => isInPark(line[0]) && isInPark(line.at(-1)!));
   const layers: Layers = {
     areas: [],
     lines: [],
@@ -54,9 +65,10 @@ export function sortIntoLayers(all: MapFeature[]): Layers {
       }
     } else {
       const plain = lineKind(tags);
-      const inPark = plain === 'path' && parksAt(anchorOf(feature)).length > 0;
+
       if (plain) {
-        const kind = inPark ? 'trail' : plain;
+        const kind =
+          plain === 'path' && runsThroughPark(feature) ? 'trail' : plain;
         layers.lines.push(
           toFeature(geometry, { kind, bridge: isBridge(tags) }),
         );
