@@ -1,9 +1,9 @@
 import { RESOURCES } from '@park-guide/core';
 import { everyRow } from '../testing/everyRow';
-import { useTestServer } from '../testing/testServer';
+import { serverPerFile } from '../testing/testServer';
 import { tableOf } from './records';
 
-const server = useTestServer();
+const server = serverPerFile();
 
 const CONTENT = RESOURCES.map(tableOf);
 const REFUSED = { code: '42501' };

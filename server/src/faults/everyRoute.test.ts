@@ -4,10 +4,10 @@ import * as z from 'zod';
 import { createApp } from '../app';
 import { OPERATIONS } from '../openapi/operations';
 import { everyRow } from '../testing/everyRow';
-import { useTestServer } from '../testing/testServer';
+import { serverPerFile } from '../testing/testServer';
 import { send, validRequest } from '../testing/validRequests';
 
-const server = useTestServer();
+const server = serverPerFile();
 
 let api;
 beforeAll(async () => {

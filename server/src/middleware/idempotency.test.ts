@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { deleteExpired } from '../db/upkeep';
-import { addTestAccount, signIn, useTestServer } from '../testing/testServer';
+import { addTestAccount, signIn, serverPerFile } from '../testing/testServer';
 
-const server = useTestServer();
+const server = serverPerFile();
 
 const item = { category: 'city', title: 'Library bus' };
 let key;

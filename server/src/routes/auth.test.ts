@@ -4,9 +4,9 @@ import jwt from 'jsonwebtoken';
 import { removeAccount, setPassword } from '../auth/accounts';
 import { hashPassword } from '../auth/passwords';
 import { everyRow } from '../testing/everyRow';
-import { addTestAccount, PASSWORD, useTestServer } from '../testing/testServer';
+import { addTestAccount, PASSWORD, serverPerFile } from '../testing/testServer';
 
-const server = useTestServer({ TRUST_PROXY: '1' });
+const server = serverPerFile({ TRUST_PROXY: '1' });
 
 const editor = { email: 'editor@example.org', password: PASSWORD };
 const guess = { ...editor, password: 'wrong' };

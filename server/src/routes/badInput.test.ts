@@ -1,6 +1,6 @@
-import { useTestServer } from '../testing/testServer';
+import { serverPerFile } from '../testing/testServer';
 
-const server = useTestServer();
+const server = serverPerFile();
 
 const post = { title: 'Meadow', section: 'fun', lat: 60, lng: 24 };
 const json = change => JSON.stringify({ ...post, ...change });

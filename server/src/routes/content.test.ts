@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { RESOURCES, resources } from '@park-guide/core';
-import { useTestServer } from '../testing/testServer';
+import { serverPerFile } from '../testing/testServer';
 
-const server = useTestServer();
+const server = serverPerFile();
 
 const shown = async resource => (await server.visitor.get(`/${resource}`)).body;
 const stored = async resource =>

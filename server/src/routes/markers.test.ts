@@ -5,9 +5,9 @@ import {
   UNKNOWN_MARKER,
 } from '@park-guide/core';
 import { issueMarkerCode } from '../db/markerCodes';
-import { useTestServer } from '../testing/testServer';
+import { serverPerFile } from '../testing/testServer';
 
-const server = useTestServer();
+const server = serverPerFile();
 
 const scan = code => server.visitor.get(`/markers/${code}`);
 const replace = id => server.editor.post(`/posts/${id}/marker`);

@@ -1,8 +1,8 @@
 import { parkRecord, RESOURCES, toParkTime } from '@park-guide/core';
 import { TEST_PARK } from '../testing/examples';
-import { useTestServer } from '../testing/testServer';
+import { serverPerFile } from '../testing/testServer';
 
-const server = useTestServer();
+const server = serverPerFile();
 
 const tagOf = async path => (await server.visitor.get(path)).get('ETag');
 const askAgain = (path, tag) =>

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { useTestServer } from '../testing/testServer';
+import { serverPerFile } from '../testing/testServer';
 
-const server = useTestServer();
+const server = serverPerFile();
 
 const shown = async resource => (await server.visitor.get(`/${resource}`)).body;
 const edit = (resource, id, change) =>

@@ -1,11 +1,11 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { useTestServer } from '../testing/testServer';
+import { serverPerFile } from '../testing/testServer';
 
 // A global npm folder often has a hidden name, such as .nvm.
 const webDir = mkdtempSync(path.join(tmpdir(), '.park-web-'));
-const server = useTestServer({
+const server = serverPerFile({
   WEB_DIR: webDir,
   SENTRY_DSN: 'https://key@errors.example.org/1',
 });

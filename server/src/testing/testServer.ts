@@ -84,7 +84,7 @@ export async function startTestServer(env = {}, storageOptions = {}) {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** One server for a whole test file. Each test starts with no content. */
-export function useTestServer(env = {}): TestServer {
+export function serverPerFile(env = {}): TestServer {
   const server = {} as TestServer;
   const tables = [
     'ar_games',
