@@ -24,7 +24,8 @@ module.exports = {
   rules: { 'no-void': ['error', { allowAsStatement: true }] },
   overrides: [
     {
-      files: ['*.mjs'],
+      files: ['*.js', '*.mjs'],
+      parser: '@typescript-eslint/parser',
       env: { node: true, es2022: true },
       parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
     },
@@ -34,11 +35,7 @@ module.exports = {
     },
     {
       files: ['mobile/src/**'],
-      excludedFiles: [
-        'mobile/src/device/**',
-        'mobile/src/testing/**',
-        '*.test.*',
-      ],
+      excludedFiles: ['mobile/src/device/**', '**/testing/**', '*.test.*'],
       rules: {
         'no-restricted-imports': [
           'error',

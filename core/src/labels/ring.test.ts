@@ -11,7 +11,7 @@ const anyScene = fc
   .record({
     spreadDeg: fc.constantFrom(2, 40, 120, 360),
     places: fc.array(
-      fc.tuple(whole(-500, 500), whole(1, 1100), whole(64, 230)),
+      fc.tuple(whole(-500, 500), whole(1, 1100), whole(64, 256)),
       { maxLength: 150, size: 'max' },
     ),
     viewWidth: whole(320, 900),

@@ -1,9 +1,10 @@
 import { travel } from '@park-guide/core';
 import Geolocation from '@react-native-community/geolocation';
 import { act, renderHook } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { requestMultiple } from 'react-native-permissions';
 import { usePermission } from '../hooks/usePermission';
+import { setAppState } from '../testing/appState';
 import { deviceLocation } from '../testing/deviceLocation';
 import { devicePermissions } from '../testing/devicePermissions';
 import { PositionProvider, usePosition } from './PositionContext';
@@ -11,24 +12,15 @@ import { PositionProvider, usePosition } from './PositionContext';
 const GATE = { lat: 25.0331, lng: 121.5654 };
 const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
-async function mount(hook = () => usePosition({ ask: true })) {
-  const { result } = renderHook(hook, { wrapper: PositionProvider });
+async function mount(useSubject = () => usePosition({ ask: true })) {
+  const { result } = renderHook(useSubject, { wrapper: PositionProvider });
   await wait(0);
   return result;
-}
-
-async function setAppState(state) {
-  AppState.currentState = state;
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, tell]) => tell(state)),
-  );
-  await wait(0);
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
-  AppState.currentState = 'active';
   Platform.OS = 'android';
 });
 

@@ -105,9 +105,10 @@ test.each([
   ],
   [
     'unreadable and full',
-    () =>
-      (storage.getItem = storage.setMany =
-        () => Promise.reject(new Error('SQLITE_FULL'))),
+    () => {
+      storage.getItem = storage.setMany = () =>
+        Promise.reject(new Error('SQLITE_FULL'));
+    },
   ],
 ])('the app starts with a cache that is %s', async (_, damage) => {
   api.add('posts', { title: 'Fish area' });

@@ -13,10 +13,10 @@ import {
   labels,
   openedPost,
   openScan,
-  setAppState,
   WIDTH,
 } from '../components/ar/testing/scan';
 import * as theme from '../context/ThemeContext';
+import { setAppState } from '../testing/appState';
 import { deviceLocation } from '../testing/deviceLocation';
 import { CENTRE } from '../testing/fakeApi';
 import { press, settle } from '../testing/renderApp';

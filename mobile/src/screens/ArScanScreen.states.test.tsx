@@ -8,8 +8,8 @@ import {
   face,
   labels,
   openScan,
-  setAppState,
 } from '../components/ar/testing/scan';
+import { setAppState } from '../testing/appState';
 import { deviceLocation } from '../testing/deviceLocation';
 import { devicePermissions } from '../testing/devicePermissions';
 import { CENTRE } from '../testing/fakeApi';

@@ -1,4 +1,4 @@
-/** The drawn lake of a simulated visit. Like a camera's picture, it has no dark mode. */
+/** The drawn lake of AR Scan's poster and of a simulated visit. Like a camera's picture, it has no dark mode. */
 export const scenery = {
   sky: ['#2F86C5', '#6DB9E0', '#BDE3EE', '#FCEFD6'],
   sunGlow: ['#FFFBEA', '#FFF6D6AA', '#FFF1C933', '#FFF1C900'],
@@ -24,4 +24,10 @@ export const scenery = {
   paper: '#FFFFFF',
   ink: '#04222B',
   shadow: '#04222B55',
+};
+
+/** SVG paths that stand on the origin. */
+export const outlines = {
+  spruce: 'M0-52L6-36H3L10-21H6L13-5H1V0H-1V-5H-13L-6-21H-10L-3-36H-6Z',
+  swan: 'M-13-8Q-6-5-2-8Q3-9 6-4Q8-6 6-12Q5-19 10-19Q13-19 13-15L10-15.5Q8-15 10-10Q14 0 6 0H-6Q-11-1-13-8Z',
 };

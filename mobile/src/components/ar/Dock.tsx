@@ -5,26 +5,31 @@ import { Icon, Touch, Txt, type IconName } from '../common';
 import { MAX_TEXT_SCALE } from './labelSizes';
 import { useOverCamera } from './overCamera';
 
-function DockButton({
-  icon,
-  label,
-  onPress,
-}: {
+interface ButtonProps {
   icon: IconName;
   label: string;
+  /** Shown in place of a label that is too long. */
+  caption?: string;
   onPress(): void;
-}) {
-  const { control } = useOverCamera();
+}
+
+/** An icon over a word, for a bar in the stage colour. */
+export function StageButton({
+  icon,
+  label,
+  caption = label,
+  onPress,
+}: ButtonProps) {
   return (
-    <Touch label={label} onPress={onPress} style={[control, styles.button]}>
-      <Icon name={icon} tone="onStage" size={22} />
+    <Touch label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} tone="brand" size={22} />
       <Txt
         variant="caption"
         tone="onStage"
         centred
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
       >
-        {label}
+        {caption}
       </Txt>
     </Touch>
   );
@@ -42,30 +47,32 @@ export function Dock({
   onEnterCode,
   children,
 }: PropsWithChildren<Props>) {
+  const { control } = useOverCamera();
   return (
-    <View style={styles.dock}>
+    <View style={[control, styles.dock, Boolean(children) && styles.withRadar]}>
       {onList && (
-        <DockButton icon="format-list-bulleted" label="List" onPress={onList} />
+        <View style={styles.wing}>
+          <StageButton
+            icon="format-list-bulleted"
+            label="List"
+            onPress={onList}
+          />
+        </View>
       )}
-      {children}
-      <DockButton icon="keyboard" label="Enter code" onPress={onEnterCode} />
+      <View style={styles.radar}>{children}</View>
+      <View style={styles.wing}>
+        <StageButton icon="keyboard" label="Enter code" onPress={onEnterCode} />
+      </View>
     </View>
   );
 }
 
+const RADAR_OVERHANG = 20;
+
 const styles = StyleSheet.create({
-  dock: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-evenly',
-    paddingTop: space.xs,
-  },
-  button: {
-    minWidth: 84,
-    maxWidth: '31%',
-    flexDirection: 'column',
-    gap: 2,
-    padding: space.sm,
-    borderRadius: 20,
-  },
+  dock: { alignSelf: 'center' },
+  withRadar: { marginVertical: RADAR_OVERHANG },
+  radar: { marginVertical: -RADAR_OVERHANG },
+  wing: { width: 100 },
+  button: { minWidth: 56, alignItems: 'center', gap: 2, padding: space.sm },
 });

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { usePermission } from '../../hooks/usePermission';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
-import { Body, Button, Notice, Screen } from '../common';
+import { Body, Button, KindDisc, Screen, Txt } from '../common';
 import { VisitOffer } from '../simulation';
 import { EnterCodeSheet } from './EnterCodeSheet';
+import { Poster } from './Poster';
 import { howToAllow, MapButton, SettingsButton } from './WaysOn';
 
 interface Props {
@@ -62,11 +63,14 @@ export function NoCamera(props: Props) {
   return (
     <Screen title="AR Scan">
       <Body>
-        <Notice
-          icon={welcome ? 'view-in-ar' : 'no-photography'}
-          title={title}
-          message={message}
-        >
+        <View style={styles.middle}>
+          {welcome ? <Poster /> : <KindDisc icon="no-photography" size={72} />}
+          <Txt variant="heading" role="heading" centred>
+            {title}
+          </Txt>
+          <Txt tone="quiet" centred>
+            {message}
+          </Txt>
           {action}
           <View style={[layout.wrap, styles.others]}>
             <MapButton />
@@ -77,7 +81,7 @@ export function NoCamera(props: Props) {
               onPress={() => setEntering(true)}
             />
           </View>
-        </Notice>
+        </View>
         <VisitOffer />
       </Body>
       {entering && <EnterCodeSheet onClose={() => setEntering(false)} />}
@@ -86,5 +90,11 @@ export function NoCamera(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  others: { justifyContent: 'center', marginHorizontal: -space.md },
+  middle: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+  },
+  others: { justifyContent: 'center' },
 });

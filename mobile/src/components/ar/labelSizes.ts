@@ -8,7 +8,7 @@ export const LABEL_PADDING = { start: 8, gap: 8, end: 16 };
 
 const MAX_ROWS = 5;
 const ROW_GAP = 6;
-const WIDEST_SHARE = 0.72;
+const WIDEST_SHARE = 0.8;
 
 const TIERS = [
   { withinM: 200, height: 56, fontSize: 16, belowHorizon: 14 },

@@ -16,7 +16,7 @@ export function ListNotice({
 }) {
   const { isEditor } = useAccount();
   const { resource, state, refresh } = list;
-  const { one, many } = nouns[resource];
+  const { many } = nouns[resource];
 
   if (state === 'loading') {
     return <Notice title={`Loading ${many}…`} />;

@@ -14,29 +14,34 @@ export function VenueActions({ venue }: { venue: Exhibition }) {
         label="Directions"
         icon="directions"
         onPress={() => openDirections(venue, name)}
-        style={styles.main}
+        style={styles.wide}
       />
-      {website && (
-        <Button
-          variant="outlined"
-          label="Website"
-          onPress={() => openLink(website)}
-        />
-      )}
-      {phone && (
-        <IconButton
-          style={styles.call}
-          icon="call"
-          tone="brandText"
-          label={`Call ${phone}`}
-          onPress={() => dial(phone)}
-        />
+      {(website || phone) && (
+        <View style={[layout.row, website !== null && styles.wide]}>
+          {website && (
+            <Button
+              variant="outlined"
+              label="Website"
+              onPress={() => openLink(website)}
+              style={styles.wide}
+            />
+          )}
+          {phone && (
+            <IconButton
+              icon="call"
+              tone="brandText"
+              label={`Call ${phone}`}
+              onPress={() => dial(phone)}
+              style={styles.call}
+            />
+          )}
+        </View>
       )}
     </View>
   );
 }
 
 const useStyles = themed(palette => ({
-  main: { flexGrow: 1 },
+  wide: { flexGrow: 1 },
   call: { borderWidth: 1.5, borderColor: palette.brandText },
 }));

@@ -2,31 +2,11 @@ import { useState, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { simulation, useIsSimulated } from '../../device/simulation.web';
 import { layout } from '../../styles/layout';
-import { space, TARGET } from '../../styles/theme';
+import { space } from '../../styles/theme';
 import { themed } from '../../styles/themed';
-import { Icon, Touch, Txt, type IconName } from '../common';
+import { StageButton } from '../ar/Dock';
+import { Txt } from '../common';
 import { MarkerPicker } from './MarkerPicker.web';
-
-function BarButton({
-  icon,
-  caption,
-  ...touch
-}: {
-  icon: IconName;
-  caption: string;
-  label: string;
-  onPress(): void;
-}) {
-  const styles = useStyles();
-  return (
-    <Touch style={styles.button} {...touch}>
-      <Icon name={icon} tone="brand" size={20} />
-      <Txt variant="caption" tone="onStage">
-        {caption}
-      </Txt>
-    </Touch>
-  );
-}
 
 /** Stands above every screen for as long as the visit is simulated. */
 export function VisitBar() {
@@ -50,21 +30,21 @@ export function VisitBar() {
         </Txt>
       </View>
       {holding ? (
-        <BarButton
+        <StageButton
           icon="hide-image"
           caption="Put away"
           label="Put away the marker"
           onPress={() => simulation.hold(null)}
         />
       ) : (
-        <BarButton
+        <StageButton
           icon="qr-code-2"
           caption="Marker"
           label="Hold up a marker"
           onPress={() => setPicking(true)}
         />
       )}
-      <BarButton
+      <StageButton
         icon="close"
         caption="End"
         label="End the simulated visit"
@@ -79,15 +59,7 @@ const useStyles = themed(palette => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    padding: space.xs,
     paddingLeft: space.md,
     backgroundColor: palette.stage,
-  },
-  button: {
-    minWidth: TARGET + space.xs,
-    minHeight: TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 }));

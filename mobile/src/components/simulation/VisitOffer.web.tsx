@@ -1,4 +1,6 @@
 import {
+  isInLabelRange,
+  sideOf,
   sightsFrom,
   travel,
   wrap360,
@@ -15,15 +17,29 @@ import { themed } from '../../styles/themed';
 import { Icon, KindDisc, Touch, Txt } from '../common';
 
 const STAND_BACK_M = 60;
+const STANDS_TRIED = 20;
+const POSTS_IN_A_GOOD_VIEW = 4;
 
-/** Stands behind the most central post, looking past it across the park. */
+/** Stands behind a post, facing the park's centre, where the view is neither bare nor crowded. */
 function startVisit(centre: LatLng, posts: readonly Post[]) {
-  const { post = centre, bearingDeg = 180 } =
-    sightsFrom(centre, posts).at(0) ?? {};
-  simulation.start(
-    travel(post, bearingDeg, STAND_BACK_M),
-    wrap360(bearingDeg + 180),
-  );
+  const [best] = sightsFrom(centre, posts)
+    .slice(0, STANDS_TRIED)
+    .map(({ post, bearingDeg }) => {
+      const position = travel(post, bearingDeg, STAND_BACK_M);
+      const facingDeg = wrap360(bearingDeg + 180);
+      const seen = sightsFrom(position, posts).filter(
+        sight =>
+          isInLabelRange(sight) &&
+          sideOf(sight.bearingDeg, facingDeg) === 'ahead',
+      );
+      return {
+        position,
+        facingDeg,
+        fault: Math.abs(seen.length - POSTS_IN_A_GOOD_VIEW),
+      };
+    })
+    .sort((a, b) => a.fault - b.fault);
+  simulation.start(best?.position ?? centre, best?.facingDeg ?? 0);
 }
 
 export function VisitOffer() {
@@ -43,8 +59,7 @@ export function VisitOffer() {
       <View style={layout.fill}>
         <Txt variant="button">Try a simulated visit</Txt>
         <Txt variant="small">
-          Look round {park.name} from where you are. No camera or compass
-          needed.
+          Look round {park.name} with no camera or compass.
         </Txt>
       </View>
       <Icon name="chevron-right" tone="brandText" />

@@ -1,6 +1,6 @@
 import { travel } from '@park-guide/core';
 import { act, screen, within } from '@testing-library/react-native';
-import { AppState, Dimensions } from 'react-native';
+import { Dimensions } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { fakeSensors } from 'react-native-sensors';
 import { fakeCamera } from 'react-native-vision-camera';
@@ -10,25 +10,13 @@ import { api, renderApp, settle } from '../../../testing/renderApp';
 
 export const WIDTH = 390;
 const EVEN_HIDDEN = { includeHiddenElements: true };
-const appStateListeners = new Set();
 
 beforeEach(() => {
   Dimensions.set({
     window: { width: WIDTH, height: 800, scale: 2, fontScale: 1 },
   });
   fakeSensors.reset();
-  AppState.currentState = 'active';
-  AppState.addEventListener.mockImplementation((_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
 });
-
-export async function setAppState(state) {
-  AppState.currentState = state;
-  act(() => [...appStateListeners].forEach(listener => listener(state)));
-  await settle();
-}
 
 export const addPost = (title, bearingDeg = 0, metres = 120) =>
   api.add('posts', {

@@ -1,4 +1,4 @@
-import { scenery } from '../../../styles/scenery';
+import { outlines, scenery } from '../../../styles/scenery';
 import {
   addStops,
   createBrush,
@@ -11,7 +11,6 @@ import {
 
 const CLOUD =
   'M-70 0a14 14 0 0 1 17-14a22 22 0 0 1 34-13a27 27 0 0 1 50 6a17 17 0 0 1 25 9a12 12 0 0 1 16 12Z';
-const SPRUCE = 'M0-52L6-36H3L10-21H6L13-5H1V0H-1V-5H-13L-6-21H-10L-3-36H-6Z';
 const SPIRE = 'M-7 0V-66H-5L0-104L5-66H7V-44L26-36V0Z';
 const DOME = 'M-22 0V-50H-12V-62Q-12-76-1-78L0-90L1-78Q12-76 12-62V-50H22V0Z';
 
@@ -68,7 +67,7 @@ export function paintFarShore(pen: Pen) {
   });
   scatter(85, x => {
     place(-2, between(0.6, 0.95) - 0.25 * swell(x, 2.2));
-    shape(oneOf(scenery.spruces), SPRUCE);
+    shape(oneOf(scenery.spruces), outlines.spruce);
   });
   scatter(75, () => {
     place(-2, between(0.5, 0.95));

@@ -1,4 +1,4 @@
-import { scenery } from '../../../styles/scenery';
+import { outlines, scenery } from '../../../styles/scenery';
 import {
   createBrush,
   fade,
@@ -8,8 +8,6 @@ import {
   type Pen,
 } from './brush.web';
 
-const SWAN =
-  'M-13-8Q-6-5-2-8Q3-9 6-4Q8-6 6-12Q5-19 10-19Q13-19 13-15L10-15.5Q8-15 10-10Q14 0 6 0H-6Q-11-1-13-8Z';
 const SAILS = 'M0-30V-5H-13ZM2-25L11-5H2Z';
 const HULL = 'M-13-3.5H13L9 0H-10Z';
 const LAKE_DEPTH = 230;
@@ -53,7 +51,7 @@ export function paintLake(pen: Pen, pixelsPerUnit: number) {
     place(y, y / 115);
     pen.scale(Math.sign(between(-1, 1)), 1);
     oval(scenery.cloud[0], -2, 0.5, 19, 1.8);
-    shape(scenery.paper, SWAN);
+    shape(scenery.paper, outlines.swan);
     shape(scenery.beak, 'M12.5-17.5L17-14.5L12-15Z');
   });
 }
