@@ -13,4 +13,7 @@ if (
   process.env.INIT_CWD !== process.cwd()
 ) {
   await import('./build.mjs');
+  // An installed package may be read-only, so it brings the sample's map ready drawn.
+  process.env.PARK_DIR = 'parks/sample';
+  runNode('dist/server/cli.mjs', 'park', 'build');
 }

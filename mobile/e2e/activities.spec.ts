@@ -7,6 +7,7 @@ import { findPixels } from './support/pixels';
 
 const isLawn = (r, g, b) => Math.hypot(r - LAWN.r, g - LAWN.g, b - LAWN.b) < 30;
 const isMagenta = (r, g, b) => r > 200 && g < 60 && b > 200;
+const isInk = (r, g, b) => r + g + b < 20;
 const isFox = (r, g, b) => r > 150 && r > g + 30 && g > b + 30;
 
 async function addPhotoZone(api) {
@@ -76,7 +77,7 @@ test('a game is played to its score, with the fox drawn on the marker', async ({
     timeLimitSec: 30,
   });
   await phone.film(
-    await frameOf({ input: await qrPicture(markerCode), left: 130, top: 330 }),
+    await frameOf({ input: await qrPicture(markerCode), left: 130, top: 400 }),
   );
   await phone.open(`park/posts/${postId}`);
   await phone.tap(/^Play AR game/);
@@ -91,11 +92,13 @@ test('a game is played to its score, with the fox drawn on the marker', async ({
     timeout: 60_000,
   });
 
-  // The marker's middle is at 280 of 720 across, and a little above the middle.
-  const clip = await page.getByTitle("The game's 3D model").boundingBox();
+  const scene = page.getByTitle("The game's 3D model");
+  const clip = await scene.boundingBox();
   const fox = await findPixels(await page.screenshot({ clip }), isFox);
+  await scene.evaluate(frame => frame.remove());
+  const marker = await findPixels(await page.screenshot({ clip }), isInk);
   expect(fox.share).toBeGreaterThan(0.005);
-  expect(Math.hypot(fox.x - 280 / 720, fox.y - 480 / 1280)).toBeLessThan(0.08);
+  expect(Math.hypot(fox.x - marker.x, fox.y - marker.y)).toBeLessThan(0.08);
 });
 
 test.describe('in the sample park', () => {

@@ -3,14 +3,15 @@ import { randomUUID } from 'node:crypto';
 import {
   MAX_MEDIA_BYTES,
   parkRecord,
+  RESOURCES,
   resources,
   signedIn,
 } from '@park-guide/core';
 import sharp from 'sharp';
 import * as fake from '../../mobile/src/testing/fakeApi';
-import { PASSWORD, serverPerFile as realServer } from './testing/testServer';
+import { PASSWORD, serverPerFile } from './testing/testServer';
 
-const server = realServer();
+const server = serverPerFile();
 
 const sides = {
   server: () => ({
@@ -208,6 +209,18 @@ describe.each(Object.keys(sides))('the %s', name => {
     expect((await visitor('GET', '/posts', undefined, held)).status).toBe(304);
     await publish('posts');
     expect((await visitor('GET', '/posts', undefined, held)).status).toBe(200);
+  });
+
+  test("gives every list's tag at once, and changes only that of an edited list", async () => {
+    const before = await listed('etags');
+    for (const list of ['park', ...RESOURCES]) {
+      const { headers } = await visitor('GET', `/${list}`);
+      expect(before[list]).toBe(headers.get('ETag'));
+    }
+    await publish('posts');
+    const after = await listed('etags');
+    expect(after.posts).not.toBe(before.posts);
+    expect({ ...after, posts: before.posts }).toEqual(before);
   });
 
   test('rotates refresh tokens, repeats a lost refresh, and ends at sign-out', async () => {

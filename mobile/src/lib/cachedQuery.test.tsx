@@ -41,6 +41,19 @@ test('stored content shows at once on a network that never answers, on a screen 
   expect(screen.getByText('Fish area')).toBeVisible();
 });
 
+test('a launch asks once what has changed, and fetches only that', async () => {
+  await renderApp('park');
+  api.calls.length = 0;
+  await restartApp('park');
+  expect(api.calls).toEqual(['GET /etags']);
+
+  api.add('posts', { title: 'Fish area' });
+  api.calls.length = 0;
+  await restartApp('park');
+  expect(api.calls).toEqual(['GET /etags', 'GET /posts']);
+  expect(screen.getByText('Fish area')).toBeVisible();
+});
+
 test("loading, can't load and empty are three screens", async () => {
   Object.assign(api.switches, { delayMs: 1000, offline: true });
   await renderApp('park');

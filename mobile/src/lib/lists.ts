@@ -38,7 +38,7 @@ const queries = Object.fromEntries(
 export const listQuery = <R extends Resource>(resource: R) =>
   queries[resource] as unknown as ReturnType<typeof cachedQuery<RecordOf<R>[]>>;
 
-/** Lists refer to each other, so they are refreshed together; an unchanged one costs a 304. */
+/** Lists refer to each other, so they are refreshed together; only the changed ones are fetched. */
 export const refreshPublished = () =>
   queryClient.invalidateQueries({ queryKey: PUBLISHED });
 

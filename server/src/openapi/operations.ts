@@ -94,6 +94,12 @@ export const OPERATIONS: Operation[] = [
     takes: 'ParkPatch',
     answers: [200, 'Park'],
   },
+  {
+    route: 'get /etags',
+    id: 'getEtags',
+    summary: 'Get the ETag of the park and of each published list',
+    answers: [200, 'Etags'],
+  },
   ...RESOURCES.flatMap(operationsOn),
   {
     route: 'post /posts/{id}/marker',

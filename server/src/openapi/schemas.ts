@@ -74,6 +74,7 @@ export function describeSchemas() {
     MarkerRequest: markerRequest,
     Marker: z.object({ markerCode: z.string() }),
     MarkedPost: z.object({ postId: z.guid() }),
+    Etags: z.record(z.enum(['park', ...RESOURCES]), z.string()),
     Problem: problem,
   };
   return Object.fromEntries(

@@ -7,25 +7,28 @@ import { listRecords } from '../db/records';
 import { wantsDrafts } from './content';
 import { describePark } from './park';
 
-/** What every visitor reads: the park and the published lists. */
+const NAMES = ['park', ...RESOURCES] as const;
+
+/** What every visitor reads: the park, the published lists, and all their tags at once. */
 export function publishedRoutes({ db, park }: Context): Router {
   const cached = visitorCache(db);
+  const answerFor = (name: (typeof NAMES)[number]) =>
+    cached(name, sql =>
+      name === 'park' ? describePark(sql, park) : listRecords(sql, name),
+    );
   const router = Router();
 
-  for (const resource of RESOURCES) {
-    router.get(`/${resource}`, async (req, res, next) => {
-      if (wantsDrafts(req)) {
-        return next();
-      }
-      const list = await cached(resource, sql => listRecords(sql, resource));
-      sendPrepared(req, res, list);
-    });
+  for (const name of NAMES) {
+    router.get(`/${name}`, async (req, res, next) =>
+      name !== 'park' && wantsDrafts(req)
+        ? next()
+        : sendPrepared(req, res, await answerFor(name)),
+    );
   }
-  return router.get('/park', async (req, res) =>
-    sendPrepared(
-      req,
-      res,
-      await cached('park', sql => describePark(sql, park)),
-    ),
-  );
+  return router.get('/etags', async (_req, res) => {
+    const etags = await Promise.all(
+      NAMES.map(async name => [name, `W/${(await answerFor(name)).tag}`]),
+    );
+    res.set('Cache-Control', 'no-store').json(Object.fromEntries(etags));
+  });
 }

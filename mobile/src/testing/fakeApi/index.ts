@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
 import { InvalidInput } from '@park-guide/core';
 import { createAccounts } from './accounts';
 import { createContent, Refusal } from './content';
 import { fixtures, testPark } from './fixtures';
-import { route } from './routes';
+import { etagOf, route } from './routes';
 
 export { emailOf, PASSWORD } from './accounts';
 export * from './fixtures';
@@ -84,9 +83,7 @@ export function createFakeApi() {
       }
 
       const text = JSON.stringify(answer);
-      const ETag = `"${createHash('sha1')
-        .update(text ?? '')
-        .digest('hex')}"`;
+      const ETag = etagOf(answer);
       const type =
         status < 400 ? 'application/json' : 'application/problem+json';
       return headers.get('If-None-Match') === ETag

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import {
   markerRequest,
   MAX_MEDIA_BYTES,
@@ -9,6 +10,9 @@ import {
   UNKNOWN_MARKER,
 } from '@park-guide/core';
 import { newCode, Refusal } from './content';
+
+export const etagOf = (answer = null) =>
+  `"${createHash('sha1').update(JSON.stringify(answer)).digest('hex')}"`;
 
 function upload({ content, switches }, form) {
   const file = form.get('file');
@@ -57,6 +61,10 @@ export function route(api, { method, url, authorization, body }) {
       ...(method === 'PATCH' && readInput(parkPatch, body)),
     };
     return [200, api.park];
+  }
+  if (name === 'etags') {
+    const lists = RESOURCES.map(list => [list, etagOf(content.visible(list))]);
+    return [200, { park: etagOf(api.park), ...Object.fromEntries(lists) }];
   }
   if (name === 'markers') {
     const post = content
