@@ -5,5 +5,6 @@ export function watchConnection(
   const tell = () => onChange(navigator.onLine);
   window.addEventListener('online', tell, watching);
   window.addEventListener('offline', tell, watching);
+  tell();
   return () => watching.abort();
 }
