@@ -1,11 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
@@ -33,10 +27,10 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
+        {/* Not a button, or it would take the focus as the sheet opens. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
           style={StyleSheet.absoluteFill}
         />
         <View style={[styles.sheet, { paddingBottom: bottom }]}>

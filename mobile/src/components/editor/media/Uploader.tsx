@@ -47,10 +47,13 @@ export function Uploader({
   );
   const limits = `${accepts}, up to ${MAX_MEDIA_BYTES[kind] / MB} MB`;
   const pick = () =>
-    pickFiles(kind, { several }).then(
-      files => queue.add(files, { owner, ...destination }),
-      announceFailure,
-    );
+    pickFiles(kind, { several }).then(files => {
+      // Where one file is wanted, a new pick takes the place of one that failed.
+      if (!several && files.length > 0) {
+        uploads.forEach(queue.remove);
+      }
+      queue.add(files, { owner, ...destination });
+    }, announceFailure);
 
   return (
     <>
