@@ -1,16 +1,19 @@
 import AxeBuilder from '@axe-core/playwright';
 import { CENTRE, expect, test } from './support/journey';
-import { screenAddresses } from './support/screens';
+import { screensOf } from './support/screens';
 
-test.use({ sample: true });
+test.use({ sample: true, serviceWorkers: 'block' });
 test.setTimeout(900_000);
 
 async function visitEveryScreen({ page, api, phone }, inspect) {
   await phone.moveTo(CENTRE);
   await phone.face(340);
   await phone.signIn();
-  for (const [name, address] of Object.entries(await screenAddresses(api))) {
+  for (const [name, [address, content]] of Object.entries(
+    await screensOf(api),
+  )) {
     await phone.open(address);
+    await expect(page.getByRole('main')).toContainText(new RegExp(content));
     await page.waitForLoadState('networkidle');
     await expect(page.getByText(/^Loading/)).toHaveCount(0);
     expect.soft(await inspect(), name).toEqual([]);

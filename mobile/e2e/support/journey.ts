@@ -1,12 +1,12 @@
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
-import { emailOf, PASSWORD } from '../../src/testing/fakeApi/accounts';
 import { CENTRE } from '../../src/testing/fakeApi/fixtures';
 import { launchOptions } from './browser';
 import { frameOf, qrPicture, writeFilm } from './camera';
 import { attachCompass } from './compass';
 import { editorClient } from './editorClient';
+import { signInThroughForm } from './screens';
 import { startServer } from './server';
 import { watchContext } from './watchdog';
 
@@ -90,15 +90,7 @@ export const test = base.extend({
         },
         tap: (name, role = 'button') =>
           page.getByRole(role, { name, exact: true }).click(),
-        /** Ends on the Editor Console. */
-        async signIn(role = 'editor') {
-          await phone.open('more');
-          await phone.tap(/^Editor sign-in/);
-          await page.getByLabel('Email').fill(emailOf(role));
-          await page.getByLabel('Password').fill(PASSWORD);
-          await phone.tap('Sign in');
-          await page.waitForURL('**/console');
-        },
+        signIn: (role = 'editor') => signInThroughForm(page, role),
       };
       await phone.film(await frameOf());
       await provide(phone);
