@@ -1,9 +1,14 @@
-<resources>
-
-    <!-- Base application theme. -->
+<resources xmlns:tools="http://schemas.android.com/tools">
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+        <item name="android:windowBackground">@color/page</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="colorAccent">@color/brand_text</item>
     </style>
 
+    <!-- From Android 12 the system draws the launcher icon on this colour instead. -->
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowBackground">@drawable/launch</item>
+        <item name="android:statusBarColor">@color/brand</item>
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/brand</item>
+    </style>
 </resources>
