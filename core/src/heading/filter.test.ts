@@ -136,6 +136,11 @@ test('admits to knowing nothing before any sensor reports', () => {
   );
 });
 
+test('takes samples that share a timestamp', () => {
+  const phone = phoneWith();
+  expect(offBy(phone.hold(40, 1, { timeSec: 5 }), 40)).toBeLessThan(0.1);
+});
+
 test('follows a lone attitude with no lag', () => {
   const phone = phoneWith(['attitude']);
   phone.hold(0, 1);
@@ -173,6 +178,25 @@ test('learns the drift of a biased gyroscope, and coasts past iron with it', () 
   const gyro = [0, 0.008, 0];
   expect(offBy(phone.hold(0, 120, { gyro }), 0)).toBeLessThan(1);
   expect(offBy(phone.hold(0, 30, { gyro, iron: RAILING }), 0)).toBeLessThan(4);
+});
+
+test('learns what calibration has left of a magnet in the case, and keeps it', () => {
+  const phone = phoneWith();
+  // Sideways in the phone, 4 µT bends the compass by 9° when it faces north.
+  const step = bearingDeg => {
+    const [x, y, z] = idealReadings(EARTH, { bearingDeg }).mag;
+    return phone.step({ bearingDeg }, { mag: [x + 4, y, z] });
+  };
+  expect(offBy(step(0), 0)).toBeGreaterThan(9);
+  for (let bearingDeg = 0; bearingDeg < 720; bearingDeg += 0.25) {
+    step(bearingDeg);
+  }
+  const settled = Array.from({ length: 30 * 60 }, () => step(0)).at(-1);
+  expect(offBy(settled, 0)).toBeLessThan(3);
+
+  phone.filter.pause();
+  phone.skip(20);
+  expect(offBy(step(180), 180)).toBeLessThan(3);
 });
 
 describe('beside a railing', () => {

@@ -1,4 +1,3 @@
-import { wrap180 } from '../geo';
 import type { EarthField } from './earthField';
 import {
   createFieldReader,
@@ -7,7 +6,13 @@ import {
 } from './fieldReader';
 import { createLeveller } from './level';
 import { createNorthTracker } from './north';
-import { magnitude, rotate, turnAttitude, type Vector } from './rotation';
+import {
+  invert,
+  magnitude,
+  rotate,
+  turnAttitude,
+  type Vector,
+} from './rotation';
 
 const MEMORY_SEC = 120;
 // About how long the leveller needs to find its feet.
@@ -30,7 +35,7 @@ export function createGyroCompass() {
   const north = createNorthTracker();
   let level = createLeveller();
   let readField = createFieldReader({ steadyFrame: true });
-  let last: FieldReading | undefined;
+  let last: { reading: FieldReading; east: Vector } | undefined;
   let awaySec = Infinity;
   let uncalibrated = false;
   let recalled = { bendDeg: 0, doubtDeg: 0, forSec: 0 };
@@ -40,15 +45,18 @@ export function createGyroCompass() {
    * Where that is the field it left, it is known to be bent by as much as before.
    */
   function resume(reading: FieldReading, doubtDeg: number) {
-    if (last && awaySec < MEMORY_SEC && isSamePlace(last, reading)) {
+    if (last && awaySec < MEMORY_SEC && isSamePlace(last.reading, reading)) {
       recalled = {
-        bendDeg: wrap180(last.offsetDeg - north.offsetDeg()),
+        bendDeg: north.surpriseAt(last.reading.offsetDeg, last.east),
         doubtDeg: Math.max(LEAST_DOUBT_DEG, north.doubtDeg()),
         forSec: SETTLING_SEC,
       };
     } else {
       recalled = { bendDeg: 0, doubtDeg, forSec: 0 };
       north.forgetPlace();
+    }
+    if (awaySec >= MEMORY_SEC) {
+      north.forgetDeviation();
     }
     north.restart(reading.offsetDeg - recalled.bendDeg, recalled.doubtDeg);
     awaySec = 0;
@@ -82,20 +90,26 @@ export function createGyroCompass() {
           // Someone who has just waved a figure of eight expects to see it work.
           north.restart(reading.offsetDeg, doubtDeg);
           north.forgetPlace();
+          north.forgetDeviation();
         }
         uncalibrated =
           claimedDoubtDeg > 0 || (uncalibrated && doubtDeg > north.doubtDeg());
+        const east = rotate(
+          invert(turnAttitude(levelled, north.offsetDeg())),
+          [1, 0, 0],
+        );
         recalled.forSec -= stepSec;
         if (recalled.forSec > 0) {
           north.observe(
             reading.offsetDeg - recalled.bendDeg,
             recalled.doubtDeg,
+            east,
             stepSec,
           );
         } else {
-          north.observe(reading.offsetDeg, doubtDeg, stepSec);
+          north.observe(reading.offsetDeg, doubtDeg, east, stepSec);
         }
-        last = reading;
+        last = { reading, east };
       }
       return awaySec > 0
         ? null

@@ -67,6 +67,18 @@ export const readRecordings = (folder: string, names = /./) =>
     .filter(name => name.endsWith('.csv') && names.test(name))
     .map(name => readRecording(path.join(folder, name)));
 
+/** The rest of a recording, with a warm-up of its own. */
+export const startedAt = (whole: Recording, startSec: number): Recording => ({
+  ...whole,
+  frames: whole.frames
+    .filter(({ sample }) => sample.timeSec >= startSec)
+    .map(frame =>
+      frame.sample.timeSec < startSec + WARM_UP_SEC
+        ? { ...frame, trueDeg: undefined }
+        : frame,
+    ),
+});
+
 /** Each frame's signed error, or NaN where it is not scored. */
 export const errorsDeg = ({ frames }: Recording, bearingsDeg: number[]) =>
   frames.map(({ trueDeg = NaN }, index) =>
