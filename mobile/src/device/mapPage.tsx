@@ -5,6 +5,7 @@ import {
   useReducer,
   useRef,
 } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCoarseAngle } from '../hooks/useCoarseAngle';
 import { atlasFiles } from './atlas';
 import type { MapSurfaceProps } from './map.types';
@@ -68,8 +69,11 @@ export function PageMap({
       page="map"
       title="Map of the park"
       ref={page}
+      style={!interactive && styles.untouchable}
       onReady={countLoad}
       onMessage={receive}
     />
   );
 }
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

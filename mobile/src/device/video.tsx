@@ -6,7 +6,8 @@ export function VideoView({ uri, label, ...rest }: VideoViewProps) {
   return (
     <Video
       source={{ uri }}
-      aria-label={label}
+      // Only React Native's own components understand `aria-label`.
+      accessibilityLabel={label}
       controls
       resizeMode="contain"
       ignoreSilentSwitch="ignore"

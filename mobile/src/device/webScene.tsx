@@ -40,6 +40,8 @@ export function WebScene<ToPage, FromPage>({
       onRenderProcessGone={() => revive()}
       onContentProcessDidTerminate={() => revive()}
       scrollEnabled={false}
+      // Otherwise a form around the map takes every vertical drag on Android.
+      nestedScrollEnabled
       bounces={false}
       overScrollMode="never"
       setBuiltInZoomControls={false}

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -18,6 +18,13 @@ export function Viewfinder(props: ViewfinderProps) {
     targetResolution: CommonResolutions.QHD_4_3,
   });
 
+  const [scans, shoots] = [Boolean(onCodes), Boolean(ref)];
+  // The camera sets each output's orientation again whenever this array is new.
+  const outputs = useMemo(
+    () => [...(scans ? [codes] : []), ...(shoots ? [photos] : [])],
+    [scans, codes, shoots, photos],
+  );
+
   useImperativeHandle(
     ref,
     () => ({
@@ -35,7 +42,7 @@ export function Viewfinder(props: ViewfinderProps) {
       style={StyleSheet.absoluteFill}
       device="back"
       isActive
-      outputs={[...(onCodes ? [codes] : []), ...(ref ? [photos] : [])]}
+      outputs={outputs}
       orientationSource="interface"
       resizeMode="cover"
       // Android's default surface cannot lie under a transparent WebView.
