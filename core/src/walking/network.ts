@@ -1,5 +1,5 @@
 import { EARTH_RADIUS_M, RAD_PER_DEG, type LatLng } from '../geo';
-import { UNITS_PER_DEG, type PathsFile } from './pathsFile';
+import { readLinks, UNITS_PER_DEG, type PathsFile } from './pathsFile';
 import type { Sliced } from './sliced';
 
 /** Further from a path than this, the way there is a guess. */
@@ -41,18 +41,15 @@ export class Network {
   private readonly linkOfPoint: Int32Array;
   private readonly segmentsByCell = new Map<number, number[]>();
 
-  constructor({ junctionCount, links, steps }: PathsFile) {
-    const linkCount = links.length / 3;
-    const pointCount = steps.length / 2;
+  constructor(paths: PathsFile) {
+    const { junctionCount, linkCount, pointCount } = paths;
+    const [, , lat = 0, lng = 0] = readLinks(paths).next().value ?? [];
     this.junctionOfEnd = new Int32Array(linkCount * 2);
     this.firstEnd = new Int32Array(junctionCount).fill(-1);
     this.nextEnd = new Int32Array(linkCount * 2);
     this.lengthM = new Float64Array(linkCount);
     this.pointOfEnd = new Int32Array(linkCount * 2);
-    this.origin = {
-      lat: (steps[0] ?? 0) / UNITS_PER_DEG,
-      lng: (steps[1] ?? 0) / UNITS_PER_DEG,
-    };
+    this.origin = { lat: lat / UNITS_PER_DEG, lng: lng / UNITS_PER_DEG };
     this.mPerDegLng = M_PER_DEG_LAT * Math.cos(this.origin.lat * RAD_PER_DEG);
     this.x = new Float64Array(pointCount);
     this.y = new Float64Array(pointCount);
@@ -61,14 +58,15 @@ export class Network {
   }
 
   /** Must have run to its end before anything else is used. */
-  *load({ links, steps }: PathsFile): Sliced<void> {
+  *load(paths: PathsFile): Sliced<void> {
     const { x, y, alongM, mPerDegLng } = this;
+    let link = 0;
     let point = 0;
-    for (let link = 0; link < this.lengthM.length; link++) {
+    for (const numbers of readLinks(paths)) {
       const first = point;
-      for (; point < first + links[link * 3 + 2]; point++) {
-        const north = (steps[point * 2] * M_PER_DEG_LAT) / UNITS_PER_DEG;
-        const east = (steps[point * 2 + 1] * mPerDegLng) / UNITS_PER_DEG;
+      for (let at = 2; at < numbers.length; at += 2, point++) {
+        const north = (numbers[at] * M_PER_DEG_LAT) / UNITS_PER_DEG;
+        const east = (numbers[at + 1] * mPerDegLng) / UNITS_PER_DEG;
         this.linkOfPoint[point] = link;
         if (point > 0) {
           x[point] = x[point - 1] + east;
@@ -83,8 +81,9 @@ export class Network {
         }
       }
       this.lengthM[link] = alongM[point - 1];
-      this.attach(link * 2, links[link * 3], first);
-      this.attach(link * 2 + 1, links[link * 3 + 1], point - 1);
+      this.attach(link * 2, numbers[0], first);
+      this.attach(link * 2 + 1, numbers[1], point - 1);
+      link++;
     }
   }
 

@@ -2,16 +2,23 @@ import type { LatLng } from '../geo';
 
 export const UNITS_PER_DEG = 1e6;
 
-/**
- * `paths.json`: footpaths cut into links that run from junction to junction.
- * Flat lists of small whole numbers keep the file short and quick to parse.
- */
+/** `paths.json`: footpaths cut into links that run from junction to junction. */
 export interface PathsFile {
   junctionCount: number;
-  /** Three numbers a link: first junction, last junction, number of points. */
-  links: number[];
-  /** Every link's points in turn, as latitude and longitude steps from the point before, in millionths of a degree. */
-  steps: number[];
+  linkCount: number;
+  pointCount: number;
+  /**
+   * Each link is `first,last,north,east,north,east…;`: its two junctions, then its points
+   * as steps from the point before, in millionths of a degree. As one text it can be
+   * read a little at a time, where parsing lists of numbers would hold up the screen.
+   */
+  links: string;
+}
+
+export function* readLinks({ links }: PathsFile): Generator<number[], void> {
+  for (let at = 0, end; (end = links.indexOf(';', at)) >= 0; at = end + 1) {
+    yield JSON.parse(`[${links.slice(at, end)}]`);
+  }
 }
 
 const keyOf = ({ lat, lng }: LatLng) => `${lat},${lng}`;
@@ -36,15 +43,17 @@ function numberJunctions(lines: LatLng[][]): Map<string, number> {
 export function encodePaths(allLines: LatLng[][]): PathsFile {
   const lines = allLines.filter(line => line.length > 1);
   const junctions = numberJunctions(lines);
-  const links: number[] = [];
-  const steps: number[] = [];
+  const links: string[] = [];
+  let pointCount = 0;
   let previous = { lat: 0, lng: 0 };
 
-  const addPoint = (point: LatLng) => {
+  const stepTo = (point: LatLng) => {
     const lat = Math.round(point.lat * UNITS_PER_DEG);
     const lng = Math.round(point.lng * UNITS_PER_DEG);
-    steps.push(lat - previous.lat, lng - previous.lng);
+    const step = [lat - previous.lat, lng - previous.lng];
     previous = { lat, lng };
+    pointCount++;
+    return step;
   };
 
   for (const line of lines) {
@@ -55,11 +64,16 @@ export function encodePaths(allLines: LatLng[][]): PathsFile {
         return;
       }
       if (start) {
-        links.push(start.junction, junction, at - start.at + 1);
-        line.slice(start.at, at + 1).forEach(addPoint);
+        const steps = line.slice(start.at, at + 1).flatMap(stepTo);
+        links.push(`${start.junction},${junction},${steps};`);
       }
       start = { at, junction };
     });
   }
-  return { junctionCount: junctions.size, links, steps };
+  return {
+    junctionCount: junctions.size,
+    linkCount: links.length,
+    pointCount,
+    links: links.join(''),
+  };
 }

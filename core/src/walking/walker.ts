@@ -1,4 +1,4 @@
-import type { LatLng } from '../geo';
+import { distanceM, type LatLng } from '../geo';
 import { Network, type Foothold } from './network';
 import type { PathsFile } from './pathsFile';
 import { spreadFrom, wayTo } from './search';
@@ -24,6 +24,12 @@ export interface Walker {
 }
 
 const bare = ({ lat, lng }: LatLng) => ({ lat, lng });
+
+const walkOf = (metres: number, route: Walk['route']): Walk => ({
+  metres,
+  minutes: Math.max(1, Math.round(metres / METRES_PER_MINUTE)),
+  route,
+});
 
 export function createWalker(paths: PathsFile): Walker {
   const network = new Network(paths);
@@ -57,13 +63,22 @@ export function createWalker(paths: PathsFile): Walker {
     const reach = yield* spreadFrom(network, start, goals);
     for (const { place, goal } of nearPaths) {
       const way = wayTo(network, reach, goal);
-      if (way) {
-        const metres = start.offPathM + way.metres + goal.offPathM;
-        walks.set(place.id, {
-          metres,
-          minutes: Math.max(1, Math.round(metres / METRES_PER_MINUTE)),
-          route: () => [bare(from), ...way.trace(), bare(place)],
-        });
+      const straightM = distanceM(from, place);
+      // Nobody on a lawn goes out to a path and back to reach what is nearer than the path.
+      if (straightM < start.offPathM) {
+        walks.set(
+          place.id,
+          walkOf(straightM, () => [from, place].map(bare)),
+        );
+      } else if (way) {
+        walks.set(
+          place.id,
+          walkOf(start.offPathM + way.metres + goal.offPathM, () => [
+            bare(from),
+            ...way.trace(),
+            bare(place),
+          ]),
+        );
       }
       yield;
     }

@@ -14,34 +14,38 @@ export type Walks = ReadonlyMap<string, Walk>;
 
 // Leaves most of a 16 ms frame to the screen.
 const SLICE_MS = 5;
-const keyOf = ({ id, lat, lng }: Destination) => `${id} ${lat} ${lng}`;
 
 /** Runs one search at a time, between frames, for every place that anyone wants. */
 export function createWalkSearch(walker: Walker) {
   const wanted = new Set<{ places: readonly Destination[] }>();
   const walks = createStore<Walks>(new Map());
   let origin: LatLng | null = null;
-  let searched: { from: LatLng; keys: Set<string> } | null = null;
+  let searched: { from: LatLng; byId: Map<string, Destination> } | null = null;
   let timer: ReturnType<typeof setTimeout> | null = null;
+
+  function isAnswered({ id, lat, lng }: Destination) {
+    const place = searched?.byId.get(id);
+    return place?.lat === lat && place.lng === lng;
+  }
 
   function searchIfOutdated() {
     timer = null;
-    const places = [...wanted].flatMap(entry => entry.places);
-    const last = searched;
-    if (!origin || places.length === 0) {
+    const lists = [...wanted].map(entry => entry.places);
+    if (!origin || lists.every(places => places.length === 0)) {
       return;
     }
     if (
-      last &&
-      !hasMoved(last.from, origin) &&
-      places.every(place => last.keys.has(keyOf(place)))
+      searched &&
+      !hasMoved(searched.from, origin) &&
+      lists.every(places => places.every(isAnswered))
     ) {
       return;
     }
 
-    const started = { from: origin, keys: new Set(places.map(keyOf)) };
-    const distinct = new Map(places.map(place => [place.id, place]));
-    const search = walker.walksFrom(origin, [...distinct.values()]);
+    const byId = new Map<string, Destination>();
+    lists.forEach(places => places.forEach(place => byId.set(place.id, place)));
+    const started = { from: origin, byId };
+    const search = walker.walksFrom(origin, [...byId.values()]);
     // A search is not dropped for a newer fix, or a cyclist would never get an answer.
     (function runSlice() {
       const deadline = Date.now() + SLICE_MS;

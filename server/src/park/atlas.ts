@@ -1,17 +1,17 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { copyFile, cp } from 'node:fs/promises';
+import { copyFile, cp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { AtlasManifest } from '@park-guide/core';
 import { PALETTES, THEMES } from './raster/palettes';
-import { replaceEntries, writeInto } from './replaceEntries';
+import { replaceEntries, Unwritable, writeInto } from './replaceEntries';
 import { keyOf, tilesOver } from './tiles/grid';
-import { readTileSet, vectorFiles } from './tiles/tileSet';
+import { readTileSet } from './tiles/tileSet';
 
 export type OnProgress = (line: string) => void;
 
 /** Raise this when raster/ draws differently, so that built atlases are redone. */
-const STYLE_REVISION = 1;
+const STYLE_REVISION = 2;
 
 const entriesOf = (dir: string) =>
   existsSync(dir) ? readdirSync(dir).sort() : [];
@@ -49,14 +49,12 @@ export async function ensureAtlas(
   const tileSet = await readTileSet(parkDir);
   const paths = path.join(parkDir, 'paths.json');
   const fonts = ownFonts(parkDir);
-  const { bounds, minZoom, maxZoom } = tileSet;
+  const { bounds, minZoom, maxZoom, checksum } = tileSet;
 
   const hash = createHash('sha256').update(
-    JSON.stringify([STYLE_REVISION, PALETTES, bounds, minZoom, maxZoom]),
+    JSON.stringify([STYLE_REVISION, PALETTES, bounds, checksum]),
   );
-  for (const file of [paths, ...fonts, ...vectorFiles(tileSet)]) {
-    hash.update(readFileSync(file));
-  }
+  fonts.forEach(file => hash.update(readFileSync(file)));
   const manifest: AtlasManifest = {
     version: hash.digest('hex').slice(0, 16),
     bounds,
@@ -67,13 +65,23 @@ export async function ensureAtlas(
 
   const atlasDir = path.join(parkDir, 'atlas');
   if (!holds(atlasDir, manifest)) {
-    // Loaded late: a start with a fresh atlas needs no drawing library.
-    const { rasterise } = await import('./raster/rasterise');
     await replaceEntries(parkDir, async scratch => {
+      // Loaded late: a start with a fresh atlas needs no drawing library.
+      const { rasterise } = await import('./raster/rasterise');
       const fresh = path.join(scratch, 'atlas');
       await rasterise(tileSet, fonts, fresh, onProgress);
       await copyFile(paths, path.join(fresh, 'paths.json'));
       await writeInto(fresh, 'atlas.json', JSON.stringify(manifest));
+      // Another server may have finished first, and be serving its copy.
+      if (holds(atlasDir, manifest)) {
+        await rm(fresh, { recursive: true });
+      }
+    }).catch(error => {
+      throw error instanceof Unwritable
+        ? new Error(
+            `The map must be drawn, but ${error.message} Run "park-guide park build" once as a user who may write there, with the same PARK_DIR.`,
+          )
+        : error;
     });
   }
   return atlasDir;

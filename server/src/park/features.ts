@@ -4,6 +4,7 @@ import { bboxClip } from '@turf/bbox-clip';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import {
   distanceM,
+  EARTH_RADIUS_M,
   RAD_PER_DEG,
   type Bounds,
   type LatLng,
@@ -101,43 +102,73 @@ export function anchorOf(feature: MapFeature): Position {
   return [x / squeeze, y];
 }
 
-/** A look-up of the areas that hold a point. */
-export function indexAreas(areas: AreaFeature[]) {
-  const boxes = areas.map(({ geometry }) => bbox(geometry));
-  return (point: Position) =>
-    areas.filter(({ geometry }, at) => {
+/** A look-up of the features whose boxes come within `reachM` of a point. */
+export function indexBoxes<Feature extends MapFeature>(
+  features: Feature[],
+  reachM = 0,
+) {
+  const boxes = features.map(({ geometry }) => bbox(geometry));
+  const down = reachM / EARTH_RADIUS_M / RAD_PER_DEG;
+  return ([lng, lat]: Position) => {
+    const across = down / Math.cos(lat * RAD_PER_DEG);
+    return features.filter((_, at) => {
       const box = boxes[at];
       return (
-        point[0] >= box[0] &&
-        point[1] >= box[1] &&
-        point[0] <= box[2] &&
-        point[1] <= box[3] &&
-        booleanPointInPolygon(point, geometry)
+        lng + across >= box[0] &&
+        lat + down >= box[1] &&
+        lng - across <= box[2] &&
+        lat - down <= box[3]
       );
     });
+  };
 }
 
-/** Joins lines that meet end to end. A `directed` line is never turned round. */
-export function joinLines(lines: Position[][], { directed = false } = {}) {
+/** A look-up of the areas that hold a point. */
+export function indexAreas(areas: AreaFeature[]) {
+  const around = indexBoxes(areas);
+  return (point: Position) =>
+    around(point).filter(({ geometry }) =>
+      booleanPointInPolygon(point, geometry),
+    );
+}
+
+/** Joins lines of positions or node ids that meet end to end. A `directed` line is never turned round. */
+export function joinLines<Point extends Position | number>(
+  lines: Point[][],
+  { directed = false } = {},
+): Point[][] {
   const waiting = new Set(lines);
-  const meet = (a: Position, b: Position) => a[0] === b[0] && a[1] === b[1];
-  const joined: Position[][] = [];
-  for (let chain of waiting) {
-    waiting.delete(chain);
-    let before;
-    do {
-      before = waiting.size;
-      for (const line of waiting) {
-        for (const way of directed ? [line] : [line, line.toReversed()]) {
-          if (meet(chain.at(-1)!, way[0]) && waiting.delete(line)) {
-            chain = chain.concat(way.slice(1));
-          } else if (meet(way.at(-1)!, chain[0]) && waiting.delete(line)) {
-            chain = way.concat(chain.slice(1));
-          }
-        }
+  const endingAt = new Map<string, Point[][]>();
+  for (const line of lines) {
+    for (const end of [line[0], line.at(-1)].map(String)) {
+      endingAt.set(end, [...(endingAt.get(end) ?? []), line]);
+    }
+  }
+
+  /** A directed line must meet the chain with its first point (0) or its last (-1). */
+  function grow(chain: Point[], meetsAt: 0 | -1) {
+    for (;;) {
+      const tip = String(chain.at(-1));
+      const next = endingAt
+        .get(tip)!
+        .find(
+          line =>
+            waiting.has(line) &&
+            (!directed || String(line.at(meetsAt)) === tip),
+        );
+      if (!next) {
+        return chain;
       }
-    } while (waiting.size < before);
-    joined.push(chain);
+      waiting.delete(next);
+      const onward = String(next[0]) === tip ? next : next.toReversed();
+      onward.slice(1).forEach(point => chain.push(point));
+    }
+  }
+
+  const joined: Point[][] = [];
+  for (const line of waiting) {
+    waiting.delete(line);
+    joined.push(grow(grow(line.toReversed(), -1).reverse(), 0));
   }
   return joined;
 }

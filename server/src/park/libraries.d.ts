@@ -9,15 +9,3 @@ declare module 'vt-pbf' {
   };
   export default vtPbf;
 }
-
-declare module 'osmtogeojson' {
-  import type { FeatureCollection, Geometry } from 'geojson';
-
-  export default function osmToGeoJson(
-    data: { elements: object[] },
-    options: { flatProperties: false },
-  ): FeatureCollection<
-    Geometry,
-    { type: string; id: number; tags: Record<string, string> }
-  >;
-}

@@ -19,6 +19,19 @@ export async function writeInto(
   await writeFile(file, content);
 }
 
+export class Unwritable extends Error {}
+
+async function makeScratch(dir: string) {
+  try {
+    await mkdir(dir, { recursive: true });
+    return await mkdtemp(path.join(dir, PREFIX));
+  } catch (cause) {
+    throw new Unwritable(`${dir} cannot be written to (${codeOf(cause)}).`, {
+      cause,
+    });
+  }
+}
+
 async function sweepAbandoned(dir: string) {
   for (const name of await readdir(dir)) {
     if (name.startsWith(PREFIX)) {
@@ -57,10 +70,9 @@ export async function replaceEntries(
   dir: string,
   fill: (scratch: string) => Promise<void>,
 ) {
-  await mkdir(dir, { recursive: true });
-  await sweepAbandoned(dir);
-  const scratch = await mkdtemp(path.join(dir, PREFIX));
+  const scratch = await makeScratch(dir);
   try {
+    await sweepAbandoned(dir);
     await fill(scratch);
     for (const name of readdirSync(scratch)) {
       moveOver(path.join(scratch, name), path.join(dir, name));

@@ -1,8 +1,32 @@
 import type { Bounds } from '@park-guide/core';
-import osmToGeoJson from 'osmtogeojson';
-import { closed, splitAt, type MapFeature } from '../features';
-import type { OsmNode, OsmWay } from './elements';
+import type { Geometry, GeometryCollection, Position } from 'geojson';
+import {
+  joinLines,
+  splitAt,
+  tagged,
+  type MapFeature,
+  type Tags,
+} from '../features';
+import { isBridge, isOutOfSight } from '../tiles/kinds';
+import type { OsmElement, OsmNode, OsmRelation, OsmWay } from './elements';
+import { completeOutlines, toPolygons } from './outlines';
 import type { Extract } from './readExtract';
+
+type Shape = Exclude<Geometry, GeometryCollection>;
+
+const isLinear = tagged(`
+  highway natural=coastline waterway=river,canal,stream,ditch
+  railway=rail,light_rail,narrow_gauge,subway,monorail,funicular`);
+const isOutlined = tagged('type=multipolygon,boundary');
+const isTown = tagged(
+  'building highway=residential,service,tertiary,secondary,primary',
+);
+
+/** Whether a closed way means what it encloses, as a lawn does and a circular walk does not. */
+const encloses = (tags: Tags) =>
+  tags.area ? tags.area !== 'no' : !isLinear(tags);
+
+const isClosed = (refs: number[]) => refs[0] === refs.at(-1);
 
 export function extentOf(nodes: Iterable<OsmNode | undefined>): Bounds {
   const box = {
@@ -27,108 +51,99 @@ export function assemble(
   { nodes, ways, relations }: Extract,
   bounds: Bounds,
 ): MapFeature[] {
-  const nodesOf = ({ refs }: OsmWay) => refs.map(ref => nodes.get(ref));
-  const reachesIn = (points: (OsmNode | undefined)[]) => {
-    const { west, south, east, north } = extentOf(points);
+  const positionsOf = (refs: number[]): Position[] =>
+    refs.flatMap(ref => nodes.get(ref) ?? []).map(({ lon, lat }) => [lon, lat]);
+
+  function reachesIn(refs: number[]) {
+    const { west, south, east, north } = extentOf(
+      refs.map(ref => nodes.get(ref)),
+    );
     return (
       west <= bounds.east &&
       east >= bounds.west &&
       south <= bounds.north &&
       north >= bounds.south
     );
-  };
+  }
 
-  const keptWays = new Set(
-    [...ways.values()].filter(way => way.tags && reachesIn(nodesOf(way))),
-  );
-  const areas = [];
-  for (const relation of relations.values()) {
-    const outline = relation.members.flatMap(
-      ({ type, ref }) => (type === 'way' && ways.get(ref)) || [],
+  const memberRefs = (members: OsmRelation['members']) =>
+    members.map(({ type, ref }) =>
+      type === 'node' ? [ref] : (type === 'way' && ways.get(ref)?.refs) || [],
     );
-    if (
-      relation.tags?.type === 'multipolygon' &&
-      reachesIn(outline.flatMap(nodesOf))
-    ) {
-      outline.forEach(way => keptWays.add(way));
-      const members = relation.members.map(member => ({
-        ...member,
-        role: member.role || 'outer',
-      }));
-      areas.push({ ...relation, members });
+
+  const town = positionsOf(
+    [...ways.values()]
+      .filter(
+        ({ tags }) =>
+          tags && isTown(tags) && !isBridge(tags) && !isOutOfSight(tags),
+      )
+      .map(({ refs }) => refs[0])
+      .filter(ref => reachesIn([ref])),
+  );
+
+  function wayShape({ refs, tags }: OsmWay): Shape {
+    if (isClosed(refs) && encloses(tags!)) {
+      return toPolygons([positionsOf(refs)]);
     }
+    // Where a way leaves the extract and comes back, no straight line joins the two places.
+    const runs = splitAt(refs, ref => !nodes.has(ref));
+    return { type: 'MultiLineString', coordinates: runs.map(positionsOf) };
+  }
+
+  function relationShape({ members }: OsmRelation): Shape {
+    const chainsOf = (roles: string[]) =>
+      joinLines(
+        memberRefs(
+          members.filter(({ role = '' }) => roles.includes(role)),
+        ).filter(refs => refs.length > 1),
+      );
+    const outer = chainsOf(['outer', '']);
+    const cut = outer
+      .filter(refs => !isClosed(refs))
+      .map(positionsOf)
+      .filter(line => line.length > 1);
+    return toPolygons(
+      [
+        ...outer.filter(isClosed).map(positionsOf),
+        ...(cut.length > 0 ? completeOutlines(cut, bounds, town) : []),
+      ],
+      chainsOf(['inner']).map(positionsOf),
+    );
   }
 
   const features: MapFeature[] = [];
-  const add = (
-    id: string,
-    tags: MapFeature['tags'],
-    geometry: MapFeature['geometry'],
-  ) => features.push({ id, tags, geometry });
-  const toPosition = ({ lon, lat }: OsmNode) => [lon, lat];
-
-  for (const node of nodes.values()) {
-    if (node.tags && reachesIn([node])) {
-      add(`n${node.id}`, node.tags, {
-        type: 'Point',
-        coordinates: toPosition(node),
+  function add(
+    { type, id, tags }: OsmElement,
+    refs: number[],
+    shapeOf: () => Shape | undefined,
+  ) {
+    if (!tags || !reachesIn(refs)) {
+      return;
+    }
+    const shape = shapeOf();
+    const found = { id: `${type[0]}${id}`, tags };
+    if (shape?.coordinates.length) {
+      features.push({ ...found, geometry: shape });
+    } else if (tags.amenity) {
+      // A car park mapped as its entrances, or with one corner in the extract, is still somewhere.
+      features.push({
+        ...found,
+        geometry: { type: 'MultiPoint', coordinates: positionsOf(refs) },
       });
     }
   }
 
-  // A site, such as a car park mapped as its entrances, has members but no outline.
-  for (const { id, tags, members } of relations.values()) {
-    if (tags && tags.type !== 'multipolygon' && (tags.amenity || tags.site)) {
-      const points = members
-        .flatMap(({ type, ref }) =>
-          type === 'node'
-            ? [ref]
-            : (type === 'way' && ways.get(ref)?.refs) || [],
-        )
-        .flatMap(ref => nodes.get(ref) ?? []);
-      if (reachesIn(points)) {
-        add(`r${id}`, tags, {
-          type: 'MultiPoint',
-          coordinates: points.map(toPosition),
-        });
-      }
-    }
-  }
-
-  const corners = new Set([...keptWays].flatMap(nodesOf));
-  const elements = [
-    ...[...corners].flatMap(node => (node ? { ...node, tags: undefined } : [])),
-    ...[...keptWays].map(({ refs, ...way }) => ({ ...way, nodes: [...refs] })),
-    ...areas,
-  ];
-  for (const { properties, geometry } of osmToGeoJson(
-    { elements },
-    { flatProperties: false },
-  ).features) {
-    const { type, id, tags } = properties;
-    const points = geometry.type === 'LineString' ? nodesOf(ways.get(id)!) : [];
-    if (points.includes(undefined)) {
-      // The way leaves the extract and comes back, and no straight line joins the two places.
-      const coordinates = splitAt(points, point => !point).map(run =>
-        run.map(point => toPosition(point!)),
-      );
-      if (coordinates.length > 0) {
-        add(`w${id}`, tags, { type: 'MultiLineString', coordinates });
-      }
-    } else if (
-      geometry.type === 'Polygon' ||
-      geometry.type === 'MultiPolygon'
-    ) {
-      // An outline stays open when the extract lacks a part of it.
-      const parts =
-        geometry.type === 'Polygon'
-          ? [geometry.coordinates]
-          : geometry.coordinates;
-      const coordinates = parts.map(rings => rings.map(closed));
-      add(`${type[0]}${id}`, tags, { type: 'MultiPolygon', coordinates });
-    } else if (type === 'way') {
-      add(`w${id}`, tags, geometry);
-    }
-  }
+  nodes.forEach(node =>
+    add(node, [node.id], () => ({
+      type: 'Point',
+      coordinates: [node.lon, node.lat],
+    })),
+  );
+  ways.forEach(way => add(way, way.refs, () => wayShape(way)));
+  relations.forEach(relation =>
+    add(relation, memberRefs(relation.members).flat(), () =>
+      isOutlined(relation.tags!) ? relationShape(relation) : undefined,
+    ),
+  );
   return features;
 }

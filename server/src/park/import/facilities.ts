@@ -4,6 +4,7 @@ import type { Position } from 'geojson';
 import {
   anchorOf,
   indexAreas,
+  indexBoxes,
   isArea,
   isPrivate,
   linesOf,
@@ -13,7 +14,7 @@ import {
   type MapFeature,
 } from '../features';
 import type { ParkFacility } from '../folder';
-import { isOutOfSight } from '../tiles/kinds';
+import { isOutOfSight, lineKind } from '../tiles/kinds';
 
 const KINDS: {
   kind: FacilityKind;
@@ -56,11 +57,14 @@ function createLocator(features: MapFeature[]) {
   const groundsAt = indexAreas(
     named.filter(isArea).filter(({ tags }) => isGrounds(tags)),
   );
-  const streets = named.filter(({ tags }) => tags.highway);
+  const streetsNear = indexBoxes(
+    named.filter(({ tags }) => tags.highway && lineKind(tags)),
+    NEAR_STREET_M,
+  );
 
   return (point: Position): string | undefined => {
     let street = { name: '', metres: NEAR_STREET_M };
-    for (const feature of streets) {
+    for (const feature of streetsNear(point)) {
       for (const line of linesOf(feature)) {
         for (let at = 1; at < line.length; at++) {
           const metres = metresToSegment(point, line[at - 1], line[at]);

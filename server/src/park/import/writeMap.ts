@@ -16,10 +16,11 @@ export async function writeMap(
 ) {
   onProgress('Tracing footpaths');
   const paths = encodePaths(findFootpaths(features, bounds));
-  if (paths.links.length === 0) {
+  if (paths.linkCount === 0) {
     onProgress('Found no public paths, so the app will show no walking times');
   }
-  await writeInto(dir, 'paths.json', `${JSON.stringify(paths)}\n`);
+  // No line end, which Git on Windows would change under the checksum.
+  await writeInto(dir, 'paths.json', JSON.stringify(paths));
 
   onProgress('Cutting vector tiles');
   await writeTiles(

@@ -1,9 +1,8 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import type { NameKind } from '../tiles/kinds';
-import { reachOf } from './boxes';
 import type { Typefaces } from './fonts';
 import type { Ink, Palette } from './palettes';
-import { LINE_HEIGHT, type Label, type MeasureText } from './placeLabels';
+import { LINE_HEIGHT, type MeasureText } from './placeLabels';
 import type { Sheet } from './sheet';
 
 const HALO_DP = 1.4;
@@ -13,8 +12,10 @@ export const LETTERING: Record<
   { ink: Ink; halo: Ink; weight: number; face: keyof Typefaces }
 > = {
   water: { ink: 'waterName', halo: 'waterHalo', weight: 500, face: 'italic' },
+  river: { ink: 'waterName', halo: 'waterHalo', weight: 500, face: 'italic' },
   park: { ink: 'parkName', halo: 'halo', weight: 600, face: 'italic' },
   landmark: { ink: 'landmarkName', halo: 'halo', weight: 600, face: 'upright' },
+  square: { ink: 'streetName', halo: 'halo', weight: 500, face: 'italic' },
   district: { ink: 'districtName', halo: 'halo', weight: 700, face: 'upright' },
   road: { ink: 'streetName', halo: 'road', weight: 500, face: 'upright' },
   street: { ink: 'streetName', halo: 'street', weight: 500, face: 'upright' },
@@ -33,19 +34,12 @@ export function createMeasure(typefaces: Typefaces): MeasureText {
 
 export function paintLabels(
   pen: SKRSContext2D,
-  { origin, sideDp }: Sheet,
+  { labels }: Sheet,
   palette: Palette,
-  { labels, typefaces }: { labels: Label[]; typefaces: Typefaces },
+  typefaces: Typefaces,
 ) {
   for (const label of labels) {
-    const { kind, lines, fontDp } = label;
-    const [x, y, half] = [label.x - origin.x, label.y - origin.y, sideDp / 2];
-    if (
-      Math.abs(x - half) > half + reachOf(label, 0) ||
-      Math.abs(y - half) > half + reachOf(label, Math.PI / 2)
-    ) {
-      continue;
-    }
+    const { kind, lines, fontDp, x, y } = label;
     pen.save();
     pen.translate(x, y);
     pen.rotate(label.angle);

@@ -1,6 +1,7 @@
 import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 import type { Point } from '../tiles/grid';
 import type { AreaKind } from '../tiles/kinds';
+import { overlap } from './boxes';
 import type { Palette } from './palettes';
 import { PIXELS_PER_DP, type Sheet } from './sheet';
 
@@ -62,6 +63,11 @@ function scatter({ origin, sideDp }: Sheet, spacingDp: number): Point[] {
   return points;
 }
 
+const isClearOfNames = ({ labels }: Sheet, point: Point, sizeDp: number) =>
+  !labels.some(label =>
+    overlap(label, { ...point, width: sizeDp, height: sizeDp, angle: 0 }),
+  );
+
 function paintWater(pen: SKRSContext2D, sheet: Sheet, palette: Palette) {
   const shapes = shapesOf(sheet, 'water');
   if (shapes.length === 0) {
@@ -69,6 +75,9 @@ function paintWater(pen: SKRSContext2D, sheet: Sheet, palette: Palette) {
   }
   // As one shape, or a bank would show where a bay meets the sea.
   const water = united(shapes);
+  pen.strokeStyle = palette.shore;
+  pen.lineWidth = 1;
+  pen.stroke(water);
   fill(pen, [water], palette.shore);
   pen.save();
   pen.clip(water);
@@ -82,9 +91,9 @@ function paintWater(pen: SKRSContext2D, sheet: Sheet, palette: Palette) {
           [-9, 9].every(dy => isWithin(pen, water, x + dx, y + dy)),
         ),
       )
+      .filter(point => isClearOfNames(sheet, point, 16))
       .map(({ x, y }) => `M${x - 6} ${y}q1.5 -2 3 0t3 0t3 0t3 0`);
     pen.strokeStyle = palette.ripple;
-    pen.lineWidth = 1;
     pen.stroke(new Path2D(ripples.join('')));
   }
 }
@@ -104,6 +113,7 @@ export function paintGround(
   }
   paintWater(pen, sheet, palette);
   fill(pen, shapesOf(sheet, 'deck'), palette.plaza);
+  fill(pen, shapesOf(sheet, 'pier'), palette.pier);
 }
 
 export function paintBuildings(
@@ -134,11 +144,13 @@ export function paintTrees(pen: SKRSContext2D, sheet: Sheet, palette: Palette) {
   ).filter(
     ({ x, y }) => isWithin(pen, wood, x, y) && !isWithin(pen, water, x, y),
   );
-  const crowns = [...sheet.trees, ...planted].map(({ x, y }) => {
-    const crown = new Path2D();
-    crown.arc(x, y, radius, 0, 2 * Math.PI);
-    return crown;
-  });
+  const crowns = [...sheet.trees, ...planted]
+    .filter(point => isClearOfNames(sheet, point, radius))
+    .map(({ x, y }) => {
+      const crown = new Path2D();
+      crown.arc(x, y, radius, 0, 2 * Math.PI);
+      return crown;
+    });
   fill(pen, crowns, palette.treeShade, radius * 0.25);
   fill(pen, crowns, palette.tree);
 }

@@ -24,6 +24,7 @@ const PARAPETS: Stroke[] = [
 /** From the bottom up. Casings come before every fill, so that streets run together. */
 const STROKES: Stroke[] = [
   { kind: 'stream', ink: 'water', width: 3 },
+  { kind: 'pier', ink: 'pier', width: 4 },
   { kind: 'rail', ink: 'rail', width: 0.9 },
   { kind: 'rail', ink: 'rail', width: 2.6, dash: [0.5, 4.5], untilM: 2 },
   { kind: 'path', ink: 'path', width: 0.8, dash: [2.4, 1.8], untilM: 2 },

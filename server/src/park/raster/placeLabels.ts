@@ -17,15 +17,19 @@ const RULES: Record<
   { fontDp: number; fromDp: number; growDp?: number }
 > = {
   water: { fontDp: 11, fromDp: 32, growDp: 7 },
-  landmark: { fontDp: 10.5, fromDp: 13, growDp: 3 },
   park: { fontDp: 10.5, fromDp: 44, growDp: 4 },
+  landmark: { fontDp: 10.5, fromDp: 14, growDp: 3 },
+  river: { fontDp: 11, fromDp: 0 },
   road: { fontDp: 10.5, fromDp: 0 },
   district: { fontDp: 13, fromDp: 0 },
+  square: { fontDp: 10, fromDp: 40 },
   street: { fontDp: 10, fromDp: 0 },
 };
 const PRECEDENCE = Object.keys(RULES);
 /** Closer in than this, streets are named; further out, districts. */
 const STREET_SCALE_M_PER_DP = 2;
+/** Further out than this, a name beside a building would seem to be its neighbour's. */
+const CROWDED_M_PER_DP = 3;
 
 export interface Label extends Box {
   name: string;
@@ -56,8 +60,8 @@ function optionsFor(
 
   const fontDp = rule.fontDp + Math.round(growDp * Math.min(1, sizeDp / 400));
   const widthOf = (text: string) => measure(text, kind, fontDp);
-  const alongStreet = kind === 'road' || kind === 'street';
-  const lines = alongStreet
+  const alongLine = ['river', 'road', 'street'].includes(kind);
+  const lines = alongLine
     ? [name]
     : wrapName(name, fontDp * WIDEST_LINE_EM, widthOf);
   const width = Math.max(...lines.map(widthOf)) + 2 * MARGIN_DP;
@@ -75,20 +79,26 @@ function optionsFor(
     y: spot.y + dy,
   });
 
-  if (alongStreet) {
+  if (alongLine) {
     const slack = (sizeDp - width) / 2;
     return (slack < 0 ? [] : [0, -0.5, 0.5, -1, 1]).map(share =>
       movedBy(share * slack * Math.cos(angle), share * slack * Math.sin(angle)),
     );
   }
-  const step = Math.min(height, sizeDp / 2);
-  return [
+  const step = Math.min(height, sizeDp / 3);
+  const across = [
     movedBy(0, 0),
     movedBy(0, step),
     movedBy(0, -step),
     movedBy(step, 0),
     movedBy(-step, 0),
   ];
+  // A building that its name would hide is named from below.
+  return kind === 'landmark' &&
+    sizeDp < height &&
+    metresPerDp < CROWDED_M_PER_DP
+    ? [movedBy(0, (sizeDp + height) / 2), ...across]
+    : across;
 }
 
 /**

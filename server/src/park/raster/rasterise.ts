@@ -9,7 +9,7 @@ import { paintBuildings, paintGround, paintTrees } from './paintGround';
 import { paintLines } from './paintLines';
 import { PALETTES, THEMES, type Palette } from './palettes';
 import { placeLabels } from './placeLabels';
-import { createPngEncoder } from './png';
+import { toPng } from './png';
 import {
   PIXELS_PER_DP,
   readNames,
@@ -65,11 +65,6 @@ export async function rasterise(
     ownFonts,
   );
   const measure = createMeasure(typefaces);
-  const themes = THEMES.map(theme => ({
-    theme,
-    palette: PALETTES[theme],
-    toPng: createPngEncoder(PALETTES[theme]),
-  }));
 
   for (let zoom = minZoom; zoom <= maxZoom; zoom++) {
     const tiles = tilesOver(bounds, zoom);
@@ -92,15 +87,16 @@ export async function rasterise(
     );
 
     for (const source of sources) {
-      const sheet = readSheet(tileSet, source, zoom);
+      const sheet = readSheet(tileSet, source, zoom, labels);
       const parts = tiles.filter(
         ({ x, y }) =>
           Math.floor(x / across) === source.x &&
           Math.floor(y / across) === source.y,
       );
-      for (const { theme, palette, toPng } of themes) {
+      for (const theme of THEMES) {
+        const palette = PALETTES[theme];
         paintSheet(pen, sheet, palette);
-        paintLabels(pen, sheet, palette, { labels, typefaces });
+        paintLabels(pen, sheet, palette, typefaces);
         const saving = parts.map(async tile => {
           const [left, top] = [tile.x % across, tile.y % across];
           const { data } = pen.getImageData(
@@ -112,7 +108,7 @@ export async function rasterise(
           await writeInto(
             outDir,
             `${theme}/${keyOf(tile)}.png`,
-            await toPng(data, TILE_PX),
+            await toPng(data, TILE_PX, palette),
           );
         });
         await Promise.all(saving);

@@ -4,6 +4,7 @@ import { VectorTile } from '@mapbox/vector-tile';
 import { Path2D } from '@napi-rs/canvas';
 import { PbfReader } from 'pbf';
 import {
+  BLEED_DP,
   frameOf,
   metresPerDp,
   TILE_DP,
@@ -16,12 +17,13 @@ import type { AreaKind, LineKind } from '../tiles/kinds';
 import type { Layers } from '../tiles/layers';
 import type { NameSpot } from '../tiles/names';
 import { OVERZOOM, vectorName, type TileSet } from '../tiles/tileSet';
+import { reachOf } from './boxes';
+import type { Label } from './placeLabels';
 
 export const PIXELS_PER_DP = 2;
 
 /** One vector tile, scaled for one zoom. It is drawn whole and then cut into images. */
 export interface Sheet {
-  zoom: number;
   metresPerDp: number;
   sideDp: number;
   /** The sheet's top left corner in the world, from which all else is measured. */
@@ -31,6 +33,7 @@ export interface Sheet {
   areas: { kind: AreaKind; shape: Path2D }[];
   lines: { kind: LineKind; bridge: boolean; shape: Path2D }[];
   trees: Point[];
+  labels: Label[];
 }
 
 function openTile({ dir }: TileSet, tile: Tile, zoom: number) {
@@ -74,11 +77,17 @@ const withShape = <Fields>({
 export const sourcesOf = ({ bounds, maxZoom }: TileSet, zoom: number) =>
   tilesOver(bounds, Math.min(zoom, maxZoom - OVERZOOM));
 
-export function readSheet(tileSet: TileSet, tile: Tile, zoom: number): Sheet {
+export function readSheet(
+  tileSet: TileSet,
+  tile: Tile,
+  zoom: number,
+  labels: Label[],
+): Sheet {
   const { sideDp, origin, read } = openTile(tileSet, tile, zoom);
   const { left, top, right, bottom } = frameOf(tileSet.bounds, zoom);
+  const touches = (from: number, reachDp: number) =>
+    Math.abs(from - sideDp / 2) < sideDp / 2 + reachDp + BLEED_DP;
   return {
-    zoom,
     metresPerDp: metresPerDp(tileSet.bounds, zoom),
     sideDp,
     origin,
@@ -91,6 +100,17 @@ export function readSheet(tileSet: TileSet, tile: Tile, zoom: number): Sheet {
     areas: read<{ kind: AreaKind }>('areas').map(withShape),
     lines: read<{ kind: LineKind; bridge: boolean }>('lines').map(withShape),
     trees: read('trees').flatMap(({ parts }) => parts.flat()),
+    labels: labels
+      .map(label => ({
+        ...label,
+        x: label.x - origin.x,
+        y: label.y - origin.y,
+      }))
+      .filter(
+        label =>
+          touches(label.x, reachOf(label, 0)) &&
+          touches(label.y, reachOf(label, Math.PI / 2)),
+      ),
   };
 }
 

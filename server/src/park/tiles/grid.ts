@@ -7,6 +7,8 @@ import {
 
 /** A tile's side on screen. All drawing is in these density-independent pixels. */
 export const TILE_DP = 256;
+/** How far beyond its edge a tile knows the map: wider than any line or symbol. */
+export const BLEED_DP = 16;
 
 /** The most tiles at the deepest zoom, which bounds the size of any park's atlas. */
 const TILE_BUDGET = 600;

@@ -28,7 +28,8 @@ const plainAreaKind = firstOf({
   building: 'building',
   water:
     'natural=water,bay waterway=riverbank,dock landuse=reservoir,basin leisure=swimming_pool',
-  deck: 'man_made=pier,bridge,breakwater railway=platform',
+  pier: 'man_made=pier',
+  deck: 'man_made=bridge,breakwater railway=platform',
   wood: 'natural=wood,scrub landuse=forest,orchard',
   wetland: 'natural=wetland',
   sand: 'natural=sand,beach leisure=playground',
@@ -45,7 +46,8 @@ const plainLineKind = firstOf({
   road: 'highway=motorway,trunk,primary,secondary',
   street: `highway=tertiary,residential,unclassified,living_street,road
     highway=motorway_link,trunk_link,primary_link,secondary_link,tertiary_link`,
-  lane: 'highway=service,pedestrian,busway man_made=pier',
+  lane: 'highway=service,pedestrian,busway',
+  pier: 'man_made=pier',
   steps: 'highway=steps',
   path: 'highway=footway,path,cycleway,track,bridleway',
   rail: 'railway=rail,light_rail,narrow_gauge,subway,monorail,funicular',
@@ -57,7 +59,14 @@ export type AreaKind =
 /** A `trail` is a path through a park, and is drawn more boldly than one in town. */
 export type LineKind = NonNullable<ReturnType<typeof plainLineKind>> | 'trail';
 export type NameKind =
-  'water' | 'park' | 'landmark' | 'district' | 'road' | 'street';
+  | 'water'
+  | 'river'
+  | 'park'
+  | 'landmark'
+  | 'square'
+  | 'district'
+  | 'road'
+  | 'street';
 
 export function areaKind(tags: Tags): AreaKind | undefined {
   const kind = plainAreaKind(tags);

@@ -4,6 +4,7 @@ import type { Position } from 'geojson';
 import simplify from 'simplify-js';
 import {
   anchorOf,
+  indexAreas,
   isArea,
   joinLines,
   linesOf,
@@ -30,11 +31,18 @@ type PlacedSpot = NameSpot & { position: Position };
 
 const LONGEST_NAME = 60;
 const SHORTEST_RUN_M = 25;
-const POINT_SIZE_M = { water: 200, park: 150, landmark: 20, district: 500 };
+const POINT_SIZE_M = {
+  water: 160,
+  park: 150,
+  landmark: 20,
+  square: 60,
+  district: 500,
+};
 /** A street counts as straight while it keeps within a dp of a line at this zoom: 2 to 5 m. */
 const STRAIGHTNESS_ZOOM = 15;
 
 const isDistrict = tagged('place=suburb,quarter,neighbourhood,village');
+const isSquare = tagged('place=square');
 const isGrounds = tagged('leisure=garden place=island');
 
 function placeKind(feature: MapFeature) {
@@ -50,7 +58,20 @@ function placeKind(feature: MapFeature) {
   if (isLandmark(tags) && (isArea(feature) || tags.wikipedia)) {
     return 'landmark';
   }
+  if (isSquare(tags)) {
+    return 'square';
+  }
   return isDistrict(tags) ? 'district' : undefined;
+}
+
+function lineNameKind({ tags }: MapFeature): NameKind | undefined {
+  const kind = lineKind(tags);
+  if (kind === 'stream') {
+    return 'river';
+  }
+  if (kind && tags.highway) {
+    return kind === 'road' ? kind : 'street';
+  }
 }
 
 function straightRuns(line: Position[]) {
@@ -72,7 +93,13 @@ function straightRuns(line: Position[]) {
 
 export function findNameSpots(features: MapFeature[]): PlacedSpot[] {
   const spots: PlacedSpot[] = [];
-  const streets = new Map<string, { kind: NameKind; lines: Position[][] }>();
+  const streets = new Map<
+    string,
+    { name: string; kind: NameKind; lines: Position[][] }
+  >();
+  const watersAt = indexAreas(
+    features.filter(isArea).filter(({ tags }) => areaKind(tags) === 'water'),
+  );
 
   for (const feature of features) {
     const name = tidy(feature.tags.name);
@@ -80,16 +107,17 @@ export function findNameSpots(features: MapFeature[]): PlacedSpot[] {
       continue;
     }
     if (feature.geometry.type.endsWith('LineString')) {
-      if (feature.tags.highway && lineKind(feature.tags)) {
-        const street = streets.get(name) ?? { kind: 'street', lines: [] };
+      const kind = lineNameKind(feature);
+      if (kind) {
+        const street = streets.get(kind + name) ?? { name, kind, lines: [] };
         street.lines.push(...linesOf(feature));
-        street.kind = lineKind(feature.tags) === 'road' ? 'road' : street.kind;
-        streets.set(name, street);
+        streets.set(kind + name, street);
       }
       continue;
     }
     const kind = placeKind(feature);
-    if (kind) {
+    // An extract can hold a bay's name without its shores.
+    if (kind && (kind !== 'water' || watersAt(anchorOf(feature)).length > 0)) {
       const sizeM = isArea(feature)
         ? Math.round(Math.sqrt(area(feature.geometry)))
         : POINT_SIZE_M[kind];
@@ -103,7 +131,7 @@ export function findNameSpots(features: MapFeature[]): PlacedSpot[] {
     }
   }
 
-  for (const [name, { kind, lines }] of streets) {
+  for (const { name, kind, lines } of streets.values()) {
     for (const run of joinLines(lines).flatMap(straightRuns)) {
       if (run.sizeM >= SHORTEST_RUN_M) {
         spots.push({ name, kind, ...run });

@@ -3,13 +3,12 @@ import type { Bounds } from '@park-guide/core';
 import GeoJSONVT from 'geojson-vt';
 import vtPbf from 'vt-pbf';
 import { writeInto } from '../replaceEntries';
-import { zoomsFor } from './grid';
+import { BLEED_DP, TILE_DP, zoomsFor } from './grid';
 import { LAYER_FIELDS, type Layers } from './layers';
-import { OVERZOOM, vectorName, vectorTiles } from './tileSet';
+import { checksumOf, OVERZOOM, vectorName, vectorTiles } from './tileSet';
 
 const EXTENT = 8192;
-/** 16 dp: wider than any line or symbol, so that none shows where it was clipped. */
-const BUFFER = 512;
+const BUFFER = (EXTENT * BLEED_DP) / TILE_DP;
 
 /** Cuts the layers into Mapbox Vector Tiles under `tiles/`, with a TileJSON file. */
 export async function writeTiles(
@@ -47,6 +46,7 @@ export async function writeTiles(
     bounds: [bounds.west, bounds.south, bounds.east, bounds.north],
     minzoom: tileSet.minZoom,
     maxzoom: maxZoom,
+    checksum: checksumOf(tileSet),
     vector_layers: Object.entries(LAYER_FIELDS).map(([id, fields]) => ({
       id,
       fields,
