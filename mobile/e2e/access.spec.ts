@@ -3,7 +3,10 @@ import { CENTRE, expect, test } from './support/journey';
 import { screensOf } from './support/screens';
 
 test.use({ sample: true, serviceWorkers: 'block' });
-test.setTimeout(900_000);
+test.describe.configure({ mode: 'parallel', timeout: 600_000 });
+
+// Text that is still fading in would be judged for its contrast.
+const SETTLE_MS = 600;
 
 async function visitEveryScreen({ page, api, phone }, inspect) {
   await phone.moveTo(CENTRE);
@@ -14,8 +17,8 @@ async function visitEveryScreen({ page, api, phone }, inspect) {
   )) {
     await phone.open(address);
     await expect(page.getByRole('main')).toContainText(new RegExp(content));
-    await page.waitForLoadState('networkidle');
     await expect(page.getByText(/^Loading/)).toHaveCount(0);
+    await page.waitForTimeout(SETTLE_MS);
     expect.soft(await inspect(), name).toEqual([]);
     await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
   }

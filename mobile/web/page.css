@@ -25,6 +25,11 @@ body {
   background: Canvas;
 }
 
+/* Grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* On a wide window the app keeps a phone's width. */
 @media (min-width: 600px) {
   body {

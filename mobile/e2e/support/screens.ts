@@ -39,7 +39,7 @@ export async function screensOf(api) {
     'Smart Services': ['more/services', 'Tram'],
     'Sign-in': ['sign-in', 'Password'],
     Console: ['more/console', '\\d published'],
-    Holidays: ['holidays', 'Save'],
+    Holidays: ['holidays', 'Dates to add'],
     Marker: [`markers/${game.postId}`, 'Share as image'],
     'Marker sheet': ['markers', 'Share as PDF'],
     ...Object.fromEntries(

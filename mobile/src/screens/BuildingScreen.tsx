@@ -61,7 +61,7 @@ function Floors({ building }: { building: Building }) {
 
   return (
     <>
-      <View style={layout.gutter}>
+      <View style={layout.searchBar}>
         <SearchField
           label="Search this building"
           value={search}

@@ -60,7 +60,7 @@ export function MoreScreen() {
         <LinkCard
           icon="cleaning-services"
           title="Clear cache"
-          detail="Free the space that offline content takes"
+          detail="Remove what is stored offline"
           onPress={clearAfterAsking}
         />
         <Txt variant="heading" role="heading">

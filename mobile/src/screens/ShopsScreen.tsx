@@ -37,7 +37,7 @@ export function ShopsScreen() {
 
   return (
     <>
-      <View style={layout.gutter}>
+      <View style={layout.searchBar}>
         <SearchField
           label="Search shops"
           value={search}

@@ -14,5 +14,10 @@ export const layout = StyleSheet.create({
   },
   tightStack: { gap: space.xs },
   stack: { gap: space.md },
+  searchBar: {
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
   gutter: { paddingHorizontal: space.md },
 });

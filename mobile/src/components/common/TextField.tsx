@@ -72,6 +72,6 @@ const useStyles = themed(palette => ({
     color: palette.text,
     fontSize: typeScale.body.fontSize,
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { minHeight: 88, lineHeight: 22, textAlignVertical: 'top' },
   invalid: { borderColor: palette.danger },
 }));

@@ -103,7 +103,7 @@ export const forms: Record<Resource, ReturnType<typeof layOut>> = {
     reference('buildingId', 'Building', { resource: 'buildings' }),
     shopFloor,
     [shop('unit', 'Unit'), shop('category', 'Category')],
-    shop('hours', 'Opening hours'),
+    shop('hours', 'Opening hours', { multiline: true }),
   ),
   facilities: layOut(
     facility('name', 'Name'),

@@ -69,7 +69,7 @@ export function Game({ post, game, onNoCamera }: Props) {
         <Card style={styles.panel}>
           <Txt variant="strong" role="status" centred>
             {scene
-              ? `Point the camera at the marker of ${post.title}`
+              ? `Point the camera at the “${post.title}” marker`
               : 'Getting the game ready…'}
           </Txt>
           <Txt variant="small" tone="quiet" centred>
