@@ -11,7 +11,7 @@ import { ensureAtlas } from './park/atlas';
 import { readPark } from './park/folder';
 import { setUp } from './setUp';
 
-const UPKEEP_EVERY_MS = 3_600_000;
+const UPKEEP_EVERY_MS = 5 * 60_000;
 
 async function upkeep(context: Context): Promise<void> {
   try {

@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import dotenv from 'dotenv';
 import { readManifest } from '../paths';
+import { backupCommand, restoreCommand } from './backup';
 import { parkCommand } from './park';
 import { serveCommand } from './serve';
 import { userCommand } from './user';
@@ -16,6 +17,8 @@ new Command('park-guide')
   .addCommand(serveCommand)
   .addCommand(userCommand)
   .addCommand(parkCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
   .parseAsync()
   .catch((error: Error) => {
     console.error(`error: ${error.message}`);

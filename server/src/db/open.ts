@@ -1,6 +1,7 @@
+import { existsSync } from 'node:fs';
 import type { Config } from '../config';
 import { connect, type Database } from './database';
-import { openEmbedded } from './embedded';
+import { embeddedFolder, openEmbedded } from './embedded';
 import { migrate } from './migrate';
 
 type Location = Pick<Config, 'dataDir' | 'databaseUrl'>;
@@ -44,3 +45,15 @@ export async function withDatabase<T>(
     await db.close();
   }
 }
+
+/** For a long command. Between its transactions, a server can start or stop. */
+export const onDemand = (
+  location: Location,
+): Pick<Database, 'transaction'> => ({
+  transaction: (...args) =>
+    withDatabase(location, db => db.transaction(...args)),
+});
+
+/** False when opening would create the embedded database. */
+export const hasDatabase = ({ dataDir, databaseUrl }: Location) =>
+  databaseUrl !== undefined || existsSync(embeddedFolder(dataDir));

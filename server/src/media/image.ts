@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { checkBoxesWhole } from './boxes';
 import { inWorker } from './inWorker';
 import { saveAs, tooLarge, type Prepared } from './prepared';
 
@@ -9,6 +10,9 @@ export const THUMB_SIZE = 720;
 
 // A small file can unpack to gigabytes. HEIC is decoded whole, the rest in strips.
 const MAX_MEGAPIXELS = { heic: 64, other: 210 };
+
+/** What one JPEG segment holds. */
+const MAX_PROFILE_BYTES = 65_519;
 
 // No picture is read twice, so the cache would only hold on to memory.
 sharp.cache(false);
@@ -21,6 +25,31 @@ const within = (size: number) =>
     withoutEnlargement: true,
   }) as const;
 
+/** sharp takes a colour profile only from inside a file: here, a JPEG's APP2 segment. */
+function withProfile(jpeg: Buffer, icc: Buffer) {
+  const head = Buffer.from('\xff\xe2\0\0ICC_PROFILE\0\x01\x01', 'latin1');
+  head.writeUInt16BE(head.length - 2 + icc.length, 2);
+  return Buffer.concat([jpeg.subarray(0, 2), head, icc, jpeg.subarray(2)]);
+}
+
+/** The decoder turns the picture upright, but leaves an iPhone's Display P3 looking dull. */
+async function openHeic(buffer: Buffer, icc?: Buffer) {
+  const { data, width, height } = await inWorker<{
+    data: Uint8ClampedArray;
+    width: number;
+    height: number;
+  }>('heic-decode', null, { buffer });
+  const picture = sharp(data, { raw: { width, height, channels: 4 } });
+  if (!icc || icc.length > MAX_PROFILE_BYTES || hasTransparency(data)) {
+    return picture;
+  }
+  const jpeg = await picture
+    .resize(within(FULL_SIZE))
+    .jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false })
+    .toBuffer();
+  return sharp(withProfile(jpeg, icc));
+}
+
 async function openUpright(file: string) {
   const buffer = await readFile(file);
   const header = await sharp(buffer, { limitInputPixels: false }).metadata();
@@ -29,19 +58,16 @@ async function openUpright(file: string) {
   if (header.width * header.height > limit * 1e6) {
     throw tooLarge(`must be at most ${limit} megapixels`);
   }
-  if (!isHeic) {
-    // Some phones write JPEGs that are sound but make the decoder warn.
-    return sharp(buffer, { autoOrient: true, failOn: 'error' });
+  if (header.format === 'heif') {
+    await checkBoxesWhole(file);
   }
-  const { data, width, height } = await inWorker<{
-    data: Uint8ClampedArray;
-    width: number;
-    height: number;
-  }>('heic-decode', null, { buffer });
-  return sharp(data, { raw: { width, height, channels: 4 } });
+  // Some phones write JPEGs that are sound but make the decoder warn.
+  return isHeic
+    ? openHeic(buffer, header.icc)
+    : sharp(buffer, { autoOrient: true, failOn: 'error' });
 }
 
-function hasTransparency(rgba: Buffer) {
+function hasTransparency(rgba: ArrayLike<number>) {
   for (let alpha = 3; alpha < rgba.length; alpha += 4) {
     if (rgba[alpha] < 255) {
       return true;

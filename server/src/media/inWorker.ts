@@ -6,7 +6,7 @@ const SCRIPT = `
   const { parentPort, workerData: { file, method, args } } = require('node:worker_threads');
   const library = require(file);
   (method ? library[method] : library)(...args).then(
-    result => parentPort.postMessage({ result }),
+    result => parentPort.postMessage({ result }, result.data ? [result.data.buffer] : []),
     error => parentPort.postMessage({ error: String(error) }),
   );
 `;

@@ -1,17 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { drawThumb } from './drawnThumb';
+import { joinGlb, splitGlb, type Gltf } from './glb';
 import { inWorker } from './inWorker';
 import { saveAs, unusable, type Prepared } from './prepared';
-
-interface Gltf {
-  extensionsUsed?: string[];
-  buffers?: { uri?: string }[];
-  bufferViews: { byteOffset?: number; byteLength: number }[];
-  images?: { uri?: string; bufferView?: number }[];
-  nodes?: { mesh?: number }[];
-  scenes?: unknown[];
-}
 
 interface ValidatorReport {
   issues: {
@@ -36,13 +28,6 @@ const HARMLESS = [
   'ACCESSOR_VECTOR3_NON_UNIT',
   'ACCESSOR_WEIGHTS_NON_NORMALIZED',
 ];
-
-/** A GLB is a 12-byte header and two chunks, each led by its length and type. */
-function splitGlb(glb: Buffer) {
-  const jsonEnd = 20 + glb.readUInt32LE(12);
-  const gltf: Gltf = JSON.parse(glb.toString('utf8', 20, jsonEnd));
-  return { gltf, binary: glb.subarray(jsonEnd + 8) };
-}
 
 function checkPlayable({
   extensionsUsed = [],
@@ -84,23 +69,36 @@ async function checkValid(glb: Buffer) {
   }
 }
 
-/** Exporters embed a photo as it is, position and all. Blanking keeps every offset. */
-async function blankTextureMetadata(
-  { images = [], bufferViews }: Gltf,
-  binary: Buffer,
-) {
-  for (const { bufferView } of images) {
-    const { byteOffset = 0, byteLength } = bufferViews[bufferView!];
-    const texture = binary.subarray(byteOffset, byteOffset + byteLength);
-    const { exif, xmp } = await sharp(texture).metadata();
-    // sharp starts EXIF with a six-byte label that only JPEG stores.
-    for (const block of [exif?.subarray(6), xmp]) {
-      const start = block ? texture.indexOf(block) : -1;
-      if (block && start >= 0) {
-        texture.fill(0, start, start + block.length);
-      }
+/** Exporters embed a photo as it is, position and all. Such a texture is encoded anew. */
+async function withoutTextureMetadata(glb: Buffer) {
+  const { gltf, binary } = splitGlb(glb);
+  const parts = [binary];
+  let end = binary.length;
+  let changed = false;
+
+  for (const index of new Set(gltf.images?.map(image => image.bufferView!))) {
+    const view = gltf.bufferViews[index];
+    const bytes = binary.subarray(view.byteOffset).subarray(0, view.byteLength);
+    // glTF takes a texture's values as they are, whatever its colour profile.
+    const texture = sharp(bytes, { ignoreIcc: true, failOn: 'error' });
+    const { exif, xmp, iptc, comments } = await texture.metadata();
+    if (!(exif || xmp || iptc || comments)) {
+      continue;
+    }
+    const sameFormat = { quality: 90, force: false };
+    const clean = await texture.jpeg(sameFormat).webp(sameFormat).toBuffer();
+    changed = true;
+    bytes.fill(0);
+    view.byteLength = clean.length;
+    if (clean.length <= bytes.length) {
+      clean.copy(bytes);
+    } else {
+      view.byteOffset = end;
+      parts.push(clean);
+      gltf.buffers![0].byteLength = end += clean.length;
     }
   }
+  return changed ? joinGlb(gltf, Buffer.concat(parts)) : glb;
 }
 
 export async function prepareModel(
@@ -108,12 +106,10 @@ export async function prepareModel(
   dir: string,
 ): Promise<Prepared> {
   const glb = await readFile(file);
-  const { gltf, binary } = splitGlb(glb);
-  checkPlayable(gltf);
+  checkPlayable(splitGlb(glb).gltf);
   await checkValid(glb);
-  await blankTextureMetadata(gltf, binary);
   return {
-    name: await saveAs(dir, 'glb', glb),
+    name: await saveAs(dir, 'glb', await withoutTextureMetadata(glb)),
     thumbName: await drawThumb('model', dir),
     width: 0,
     height: 0,

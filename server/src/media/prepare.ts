@@ -8,7 +8,7 @@ import {
 import { fileTypeFromFile } from 'file-type';
 import { prepareImage } from './image';
 import { prepareModel } from './model';
-import { isParserError, tooLarge, unusable } from './prepared';
+import { damaged, isParserError, tooLarge, unusable } from './prepared';
 import { prepareVideo } from './video';
 
 const KINDS = {
@@ -57,7 +57,7 @@ export async function prepareMedia(
     return { kind, ...(await prepare(file, dir)) };
   } catch (error) {
     throw isParserError(error)
-      ? Object.assign(unusable('is damaged or cut short'), { cause: error })
+      ? Object.assign(damaged(), { cause: error })
       : error;
   }
 }

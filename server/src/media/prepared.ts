@@ -29,6 +29,8 @@ export const tooLarge = (message: string) =>
 export const unusable = (message: string) =>
   Refusal.about(415, 'file', message);
 
+export const damaged = () => unusable('is damaged or cut short');
+
 /** Whether the error is a parser's own, and so the fault of what it was given. */
 export const isParserError = (error: unknown) =>
   !(error instanceof Refusal) && !(error as NodeJS.ErrnoException).syscall;

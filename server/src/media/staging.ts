@@ -3,7 +3,6 @@ import {
   appendFile,
   mkdir,
   mkdtemp,
-  open,
   readdir,
   readFile,
   rename,
@@ -14,12 +13,12 @@ import {
 import path from 'node:path';
 import type { Config } from '../config';
 import type { Database } from '../db/database';
-import { codeOf } from '../errors';
+import { flush, unlessGone } from './files';
 import { isFileName, nameOf, urlOf } from './names';
 
 /** A database, and the folder that holds the files of its media rows. */
 export interface MediaStore {
-  db: Database;
+  db: Pick<Database, 'transaction'>;
   config: Pick<Config, 'mediaDir'>;
 }
 
@@ -41,23 +40,12 @@ const stagingRoot = ({ config }: MediaStore) =>
 const removeFolder = (dir: string) =>
   rm(dir, { recursive: true, force: true, maxRetries: 3 });
 
-const unlessGone = (error: unknown) =>
-  codeOf(error) === 'ENOENT' ? undefined : Promise.reject(error);
-
-async function flush(file: string) {
-  const handle = await open(file);
-  // Windows syncs neither folders nor files that are open for reading.
-  await (process.platform === 'win32'
-    ? handle.close()
-    : handle.sync().finally(() => handle.close()));
-}
-
 async function place(dir: string, mediaDir: string, names: string[]) {
   // A restore may find its files there already, and must not take them if it fails.
   const added = names.filter(name => !existsSync(path.join(mediaDir, name)));
   await appendFile(path.join(dir, JOURNAL), `${added.join('\n')}\n`);
+  await flush(dir, names);
   for (const name of names) {
-    await flush(path.join(dir, name));
     await rename(path.join(dir, name), path.join(mediaDir, name));
   }
   await flush(mediaDir);

@@ -2,22 +2,21 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Context } from '../context';
 import { isFileName, nameOf } from './names';
-import { clearAbandoned } from './staging';
+import { clearAbandoned, type MediaStore } from './staging';
 
-async function removeDeleted({ db, config }: Context) {
-  const rows = await db.transaction('owner', sql =>
-    sql<{ url: string }>('SELECT url FROM deleted_files'),
-  );
-  const urls = rows.map(row => row.url);
-  for (const name of urls.map(nameOf).filter(isFileName)) {
-    await rm(path.join(config.mediaDir, name), { force: true });
-  }
-  if (urls.length > 0) {
-    await db.transaction('owner', sql =>
-      sql('DELETE FROM deleted_files WHERE url = ANY ($1)', [urls]),
+/** One transaction, so that a restore cannot bring back a file that is about to go. */
+export const removeDeleted = ({ db, config }: MediaStore) =>
+  db.transaction('owner', async sql => {
+    const rows = await sql<{ url: string }>(
+      'DELETE FROM deleted_files RETURNING url',
     );
-  }
-}
+    await Promise.all(
+      rows
+        .map(row => nameOf(row.url))
+        .filter(isFileName)
+        .map(name => rm(path.join(config.mediaDir, name), { force: true })),
+    );
+  });
 
 /**
  * Removes the files of deleted rows and of dead uploads. It never goes by what

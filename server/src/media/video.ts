@@ -13,20 +13,23 @@ import {
   type InputTrack,
   type StreamTargetChunk,
 } from 'mediabunny';
+import { checkBoxesWhole } from './boxes';
 import { drawThumb } from './drawnThumb';
 import { newName } from './names';
 import { tooLarge, unusable, type Prepared } from './prepared';
 
-const EXPORT_AGAIN = 'Export it as MP4 with H.264 and AAC';
+const EXPORT_AGAIN = 'Export it as MP4 with H.264 (8-bit, 4:2:0) and AAC';
+
+/** H.264 Baseline, Main and High; HEVC Main and Main 10. */
+const PLAYS_ON_PHONES = /^(avc[13]\.(42|4d|64)|(hvc1|hev1)\.[12]\.)/i;
 
 /** One picture track and one sound track. Cameras log their position in others. */
 async function chooseTracks(input: Input) {
   const video = await input.getPrimaryVideoTrack();
   if (!video) {
-    throw unusable('has no picture, or is cut short');
+    throw unusable('has no picture');
   }
-  const codec = await video.getCodec();
-  if (codec !== 'avc' && codec !== 'hevc') {
+  if (!PLAYS_ON_PHONES.test((await video.getCodecParameterString()) ?? '')) {
     throw unusable(`has video that some phones cannot play. ${EXPORT_AGAIN}`);
   }
   // Beside its spatial sound, which has no known codec, an iPhone records stereo.
@@ -88,6 +91,7 @@ export async function prepareVideo(
   file: string,
   dir: string,
 ): Promise<Prepared> {
+  await checkBoxesWhole(file);
   const input = new Input({
     formats: [MP4, QTFF],
     source: new FilePathSource(file, {
