@@ -1,6 +1,6 @@
 import { compareNames } from '@park-guide/core';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, ContentList, Fact, Notice } from '../components/common';
 import { VenueCard } from '../components/exhibitions/VenueCard';
 import { VenueFilters } from '../components/exhibitions/VenueFilters';
@@ -15,7 +15,6 @@ import { useMediaIndex } from '../lib/media';
 import { usePark } from '../lib/park';
 import { useGo } from '../navigation/useGo';
 import { layout } from '../styles/layout';
-import { space } from '../styles/theme';
 
 export function ExhibitionsScreen() {
   const list = useList('exhibitions');
@@ -42,7 +41,7 @@ export function ExhibitionsScreen() {
     .filter(({ venue, status }) => passes(filter, venue, status));
 
   const header = (
-    <View style={styles.header}>
+    <View style={layout.listHeader}>
       <VenueFilters venues={list.rows} filter={filter} onChange={setFilter} />
       {beingRead && outdated && (
         <Button
@@ -88,5 +87,3 @@ export function ExhibitionsScreen() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: space.sm } });

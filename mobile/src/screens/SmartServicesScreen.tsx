@@ -17,6 +17,7 @@ import {
 import { smartKinds } from '../config/kinds';
 import { openLink } from '../device/links';
 import { useList } from '../lib/lists';
+import { layout } from '../styles/layout';
 
 export function SmartServicesScreen() {
   const items = useList('smart-items');
@@ -25,19 +26,21 @@ export function SmartServicesScreen() {
 
   return (
     <Screen title="Smart Services" exit="back">
-      <PillRow label="Categories" role="tablist" wrap>
-        {SMART_CATEGORIES.map(name => (
-          <Pill
-            key={name}
-            role="tab"
-            {...smartKinds[name]}
-            on={name === category}
-            onPress={() => setCategory(name)}
-          />
-        ))}
-      </PillRow>
       <ContentList
-        key={category}
+        ListHeaderComponent={
+          <PillRow label="Categories" role="tablist" wrap>
+            {SMART_CATEGORIES.map(name => (
+              <Pill
+                key={name}
+                role="tab"
+                {...smartKinds[name]}
+                on={name === category}
+                onPress={() => setCategory(name)}
+              />
+            ))}
+          </PillRow>
+        }
+        ListHeaderComponentStyle={layout.listHeader}
         list={items}
         rows={items.rows
           .filter(item => item.category === category)

@@ -19,5 +19,6 @@ export const layout = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.xs,
   },
+  listHeader: { paddingBottom: space.sm },
   gutter: { paddingHorizontal: space.md },
 });
