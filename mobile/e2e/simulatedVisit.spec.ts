@@ -45,7 +45,9 @@ test('from a desk: look, walk and hold up a marker, labelled throughout', async 
   await expect(banner(page)).toBeVisible();
 
   await phone.tap('Back');
-  await phone.tap('Put away the marker');
+  await expect(
+    page.getByRole('button', { name: 'Hold up a marker' }),
+  ).toBeVisible();
   await phone.tap('End the simulated visit');
   await expect(banner(page)).toBeHidden();
   await expect(

@@ -1,11 +1,15 @@
-import { distanceM, type LatLng } from '../geo';
+import { distanceM, EARTH_RADIUS_M, RAD_PER_DEG, type LatLng } from '../geo';
 
 export interface Ranking<Place> {
+  /** As they were given. */
   places: readonly Place[];
+  nearestFirst: Place[];
   /** Where the order was last made exact. */
   anchor: LatLng;
-  /** `metres` is the true distance; `rankM` trails it, and gives the order. */
-  rows: { place: Place; metres: number; rankM: number }[];
+  /** Each place's x, y and z on the unit sphere, worked out once. */
+  points: Float64Array;
+  /** For each place, the distance that it is ranked by. It trails the true one. */
+  ranksM: number[];
 }
 
 /** How far a standing visitor's fixes wander. */
@@ -13,6 +17,15 @@ export const GPS_NOISE_M = 8;
 // Close by, a few metres out of order would look like a mistake.
 const MOST_SLACK_SHARE = 0.1;
 const REAL_MOVE_M = 25;
+
+function onUnitSphere({ lat, lng }: LatLng) {
+  const across = Math.cos(lat * RAD_PER_DEG);
+  return [
+    across * Math.cos(lng * RAD_PER_DEG),
+    across * Math.sin(lng * RAD_PER_DEG),
+    Math.sin(lat * RAD_PER_DEG),
+  ];
+}
 
 /**
  * Nearest first. Given the previous ranking of the same array, each place's rank
@@ -26,21 +39,41 @@ export function rankByDistance<Place extends LatLng>(
 ): Ranking<Place> {
   const known = previous?.places === places ? previous : null;
   const steady = known !== null && distanceM(known.anchor, from) < REAL_MOVE_M;
-  const before = known?.rows ?? places.map(place => ({ place, rankM: 0 }));
+  const points =
+    known?.points ?? new Float64Array(places.flatMap(onUnitSphere));
+  const [x, y, z] = onUnitSphere(from);
 
-  const rows = before.map(({ place, rankM }) => {
-    const metres = distanceM(from, place);
-    const slackM = steady
-      ? Math.min(GPS_NOISE_M, metres * MOST_SLACK_SHARE)
-      : 0;
-    return {
-      place,
-      metres,
-      rankM: Math.min(Math.max(rankM, metres - slackM), metres + slackM),
-    };
-  });
-  rows.sort((a, b) => a.rankM - b.rankM);
-  return { places, anchor: steady ? known.anchor : from, rows };
+  const count = places.length;
+  const ranksM = [];
+  // Millimetres and index share one number, so that the sort needs no callback.
+  const keys = new Float64Array(count);
+  for (let index = 0; index < count; index++) {
+    const dx = points[3 * index] - x;
+    const dy = points[3 * index + 1] - y;
+    const dz = points[3 * index + 2] - z;
+    // Half the chord is the root of the haversine.
+    const halfChord = Math.min(1, Math.sqrt(dx * dx + dy * dy + dz * dz) / 2);
+    const metres = 2 * EARTH_RADIUS_M * Math.asin(halfChord);
+    const slackM = Math.min(GPS_NOISE_M, metres * MOST_SLACK_SHARE);
+    const rankM = steady
+      ? Math.min(
+          Math.max(known.ranksM[index], metres - slackM),
+          metres + slackM,
+        )
+      : metres;
+    ranksM.push(rankM);
+    keys[index] = Math.round(rankM * 1000) * count + index;
+  }
+  keys.sort();
+  return {
+    places,
+    nearestFirst: places.map(
+      (_, at) => places[keys[at] - Math.floor(keys[at] / count) * count],
+    ),
+    anchor: steady ? known.anchor : from,
+    points,
+    ranksM,
+  };
 }
 
 /** The items in the order that their ids had in `held`; new ones go last. */

@@ -3,7 +3,7 @@ import type {
   PermissionName,
   Permissions,
 } from './permissions.types';
-import { simulation } from './simulation.web';
+import { atDesk, simulation } from './simulation.web';
 
 const BROWSER_NAMES = { camera: 'camera', location: 'geolocation' } as const;
 const ANSWERS = {
@@ -15,16 +15,6 @@ const ANSWERS = {
 // Firefox before 132 refuses to be asked about the camera.
 const query = (name: PermissionName) =>
   navigator.permissions.query({ name: BROWSER_NAMES[name] }).catch(() => null);
-
-async function check(name: PermissionName): Promise<PermissionAnswer> {
-  if (simulation.get()) {
-    return 'granted';
-  }
-  if (!window.isSecureContext) {
-    return 'unavailable';
-  }
-  return ANSWERS[(await query(name))?.state ?? 'prompt'];
-}
 
 // A browser asks only when the thing is used.
 const tryToUse: Record<PermissionName, () => Promise<PermissionAnswer>> = {
@@ -52,7 +42,34 @@ const tryToUse: Record<PermissionName, () => Promise<PermissionAnswer>> = {
     ),
 };
 
+/** Safari and Firefox go on saying "prompt" after a yes that is for this visit only. */
+const allowedOnce = new Set<PermissionName>();
+
+async function realAnswer(name: PermissionName): Promise<PermissionAnswer> {
+  if (!window.isSecureContext) {
+    return 'unavailable';
+  }
+  const answer = ANSWERS[(await query(name))?.state ?? 'prompt'];
+  if (answer === 'unasked') {
+    return allowedOnce.has(name) ? 'granted' : answer;
+  }
+  allowedOnce.delete(name);
+  // Chromium can be started so that it hands over a camera that it says is refused.
+  const works =
+    answer === 'blocked' &&
+    name === 'camera' &&
+    (await tryToUse.camera()) === 'granted';
+  return works ? 'granted' : answer;
+}
+
+/** A simulated visit needs no leave, and may have begun while the browser was asking. */
+const unlessSimulated = (answer: PermissionAnswer) =>
+  simulation.get() ? 'granted' : answer;
+
+const check = (name: PermissionName) => realAnswer(name).then(unlessSimulated);
+
 export const permissions: Permissions = {
+  asksAtOnce: !atDesk,
   check,
   async request(name) {
     const before = await check(name);
@@ -60,8 +77,11 @@ export const permissions: Permissions = {
       return before;
     }
     const answer = await tryToUse[name]();
+    if (answer === 'granted') {
+      allowedOnce.add(name);
+    }
     const after = await check(name);
-    return answer === 'denied' && after !== 'unasked' ? after : answer;
+    return after === 'unasked' ? answer : after;
   },
   onChange(listener) {
     const stopping = new AbortController();

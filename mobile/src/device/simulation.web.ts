@@ -8,9 +8,16 @@ export interface SimulatedVisit {
   /** From true north. */
   bearingDeg: number;
   elevationDeg: number;
+  /** Whether a screen is showing the camera. */
+  filming: boolean;
   /** The marker held in front of the camera. */
   heldCode: string | null;
 }
+
+/** With a mouse and a wide window, a simulated visit is likelier to be wanted than the camera. */
+export const atDesk =
+  matchMedia('(min-width: 600px)').matches &&
+  !matchMedia('(pointer: coarse)').matches;
 
 const MAX_ELEVATION_DEG = 35;
 
@@ -27,8 +34,17 @@ function change(changes: (current: SimulatedVisit) => Partial<SimulatedVisit>) {
 export const simulation = {
   get: visit.get,
   subscribe: visit.subscribe,
-  start: (position: LatLng, bearingDeg: number) =>
-    visit.set({ position, bearingDeg, elevationDeg: 0, heldCode: null }),
+  start: ({
+    position,
+    bearingDeg,
+  }: Pick<SimulatedVisit, 'position' | 'bearingDeg'>) =>
+    visit.set({
+      position,
+      bearingDeg,
+      elevationDeg: 0,
+      filming: false,
+      heldCode: null,
+    }),
   stop: () => visit.set(null),
   look: (rightDeg: number, upDeg = 0) =>
     change(({ bearingDeg, elevationDeg }) => ({
@@ -42,8 +58,13 @@ export const simulation = {
     change(({ position, bearingDeg }) => ({
       position: travel(position, bearingDeg, forwardM),
     })),
+  /** A marker is put away when the camera stops, as it does once the marker has opened its post. */
+  film: (filming: boolean) => change(() => ({ filming, heldCode: null })),
   hold: (heldCode: string | null) => change(() => ({ heldCode })),
 };
 
-export const useIsSimulated = () =>
-  useSyncExternalStore(simulation.subscribe, () => visit.get() !== null);
+/** One fact of the visit, so that a turn of the head renders nothing. */
+export const useVisit = <T>(read: (visit: SimulatedVisit | null) => T) =>
+  useSyncExternalStore(visit.subscribe, () => read(visit.get()));
+
+export const useIsSimulated = () => useVisit(Boolean);

@@ -20,10 +20,7 @@ export function useNearestFirst<Place extends LatLng & { id: string }>(
   useEffect(() => {
     previous.current = ranking;
   }, [ranking]);
-  const latest = useMemo(
-    () => ranking?.rows.map(row => row.place) ?? byName,
-    [ranking, byName],
-  );
+  const latest = ranking?.nearestFirst ?? byName;
 
   const [kept, keep] = useState<readonly Place[] | null>(null);
   const keeping = held && latest.length > 0;

@@ -87,6 +87,7 @@ export function usePermission(name: PermissionName) {
   const actions = useMemo(
     () => ({
       request: () => request(name),
+      asksAtOnce: permissions.asksAtOnce ?? false,
       canOpenSettings: permissions.openSettings !== undefined,
       /** Asks again where the settings cannot be opened. */
       openSettings: () => permissions.openSettings?.() ?? request(name),

@@ -66,11 +66,11 @@ test('a north label stays central across 0°, and through pitch, roll and altitu
     await face(0, { elevationDeg, rollDeg: 3 });
     expect(offCentre('Fish area')).toBeLessThan(2);
   }
-  const { x, bottom } = labels()['Fish area'];
+  const { x, row } = labels()['Fish area'];
   for (const altitude of [0, 300, null]) {
     deviceLocation.moveTo(CENTRE, { altitude });
     await settle(5000);
-    expect(labels()['Fish area']).toMatchObject({ x, bottom });
+    expect(labels()['Fish area']).toMatchObject({ x, row });
   }
 });
 
@@ -79,7 +79,7 @@ test('five posts within 2° keep five rows under noise, with no render', async (
     addPost(`Post ${index}`, index / 2, 300 + index),
   );
   await openScan();
-  const rows = () => Object.values(labels()).map(label => label.bottom);
+  const rows = () => Object.values(labels()).map(label => label.row);
   const [before, x] = [rows(), labels()['Post 0'].x];
   expect(new Set(before).size).toBe(5);
 
@@ -107,7 +107,7 @@ test('of posts at 999 m and 1,001 m, only the first shows', async () => {
 });
 
 test('a crowd folds into +N, which lists its posts', async () => {
-  [1, 2, 3, 4, 5, 6, 7].forEach(index =>
+  [1, 2, 3, 4, 5, 6, 7, 8].forEach(index =>
     addPost(`Post ${index}`, 0, index * 100),
   );
   await openScan();

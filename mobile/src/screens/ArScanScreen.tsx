@@ -16,10 +16,17 @@ export function ArScanScreen({ route }: ScreenProps<'ArScan'>) {
   // Whatever held the camera may have let go of it in the meantime.
   useEffect(() => setFailed(false), [showing, simulated]);
 
-  if (permission.status === 'checking') {
+  const { status, asksAtOnce, request } = permission;
+  useEffect(() => {
+    if (showing && asksAtOnce && status === 'unasked') {
+      void request();
+    }
+  }, [showing, asksAtOnce, status, request]);
+
+  if (status === 'checking') {
     return null;
   }
-  if (permission.status !== 'granted' || failed) {
+  if (status !== 'granted' || failed) {
     return (
       <NoCamera permission={permission} onRetry={() => setFailed(false)} />
     );

@@ -28,6 +28,8 @@ export const scenery = {
 
 /** SVG paths that stand on the origin. */
 export const outlines = {
+  cloud:
+    'M-70 0a14 14 0 0 1 17-14a22 22 0 0 1 34-13a27 27 0 0 1 50 6a17 17 0 0 1 25 9a12 12 0 0 1 16 12Z',
   spruce: 'M0-52L6-36H3L10-21H6L13-5H1V0H-1V-5H-13L-6-21H-10L-3-36H-6Z',
   swan: 'M-13-8Q-6-5-2-8Q3-9 6-4Q8-6 6-12Q5-19 10-19Q13-19 13-15L10-15.5Q8-15 10-10Q14 0 6 0H-6Q-11-1-13-8Z',
 };

@@ -8,12 +8,11 @@ import {
 } from '@park-guide/core';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCoarseAngle, type Angle } from '../../hooks/useCoarseAngle';
 import { layout } from '../../styles/layout';
 import { space, TARGET } from '../../styles/theme';
 import { Icon, Touch, Txt } from '../common';
-import { ONE_LINE } from './LabelFace';
-import { useOverCamera } from './overCamera';
-import { useCoarseHeading, type Angle } from './useCoarseHeading';
+import { ONE_LINE, useOverCamera } from './overCamera';
 import { useTextScale } from './useLabelScene';
 
 interface Props {
@@ -21,6 +20,9 @@ interface Props {
   headingDeg: Angle;
   onPress(sights: Sight<Post>[]): void;
 }
+
+/** Words that changed more often than this could not be read. */
+const READABLE_MS = 500;
 
 /** For each side, the nearest post that is out of view that way, and a count of the rest. */
 export function EdgeArrows({ slots, headingDeg, onPress }: Props) {
@@ -33,7 +35,7 @@ export function EdgeArrows({ slots, headingDeg, onPress }: Props) {
       return bearings.map(bearing => sideOf(bearing, deg)).join();
     };
   }, [slots]);
-  const facingDeg = useCoarseHeading(headingDeg, sidesAt);
+  const facingDeg = useCoarseAngle(headingDeg, sidesAt, READABLE_MS) ?? 0;
 
   return (
     <View style={{ height }}>
@@ -86,9 +88,8 @@ const styles = StyleSheet.create({
   arrow: {
     position: 'absolute',
     height: '100%',
-    maxWidth: '48%',
-    gap: 2,
-    paddingHorizontal: space.xs,
+    maxWidth: '49%',
+    paddingHorizontal: 2,
   },
   left: {
     left: 0,

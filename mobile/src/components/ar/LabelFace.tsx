@@ -5,28 +5,21 @@ import {
   type Post,
   type Slot,
 } from '@park-guide/core';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sectionKinds } from '../../config/kinds';
-import { layout } from '../../styles/layout';
-import { space, TARGET } from '../../styles/theme';
+import { radius, space, TARGET } from '../../styles/theme';
 import { themed } from '../../styles/themed';
-import { KindDisc, Touch, Txt } from '../common';
-import { LABEL_PADDING, MAX_TEXT_SCALE, type sizeAt } from './labelSizes';
-import { useOverCamera } from './overCamera';
+import { Icon, Touch, Txt } from '../common';
+import { MAX_TEXT_SCALE, sizeAt, TITLE_PADDING } from './labelSizes';
+import { ONE_LINE, useOverCamera } from './overCamera';
 
 interface Props {
   slot: Slot<Post>;
-  size: ReturnType<typeof sizeAt>;
   onPress(): void;
 }
 
-export const ONE_LINE = {
-  numberOfLines: 1,
-  maxFontSizeMultiplier: MAX_TEXT_SCALE,
-};
-
-/** A post's icon, name and distance, or "+N" for a crowd. */
-export function LabelFace({ slot: { kind, sights }, size, onPress }: Props) {
+/** A trail sign with a post's name over its section and distance, or "+N" for a crowd. */
+export function LabelFace({ slot: { kind, sights }, onPress }: Props) {
   const styles = useStyles();
   const { lifted } = useOverCamera();
   if (kind === 'crowd') {
@@ -36,7 +29,7 @@ export function LabelFace({ slot: { kind, sights }, size, onPress }: Props) {
         onPress={onPress}
         style={[lifted, styles.crowd]}
       >
-        <Txt variant="label" tone="onBrand" {...ONE_LINE}>
+        <Txt variant="strong" tone="onBrand" {...ONE_LINE}>
           +{sights.length}
         </Txt>
       </Touch>
@@ -44,44 +37,61 @@ export function LabelFace({ slot: { kind, sights }, size, onPress }: Props) {
   }
   const [{ post, metres }] = sights;
   const { icon, color } = sectionKinds[post.section];
+  const { fontSize, lineHeight, band, minHeight } = sizeAt(metres);
   return (
     <Touch
       label={`${post.title}, ${spokenDistance(metres)}`}
       onPress={onPress}
-      style={[lifted, styles.label, { height: size.height }]}
+      style={[lifted, styles.sign, { minHeight }]}
     >
-      <KindDisc icon={icon} color={color} size={size.disc} />
-      <View style={layout.shrink}>
-        <Txt variant="label" style={{ fontSize: size.fontSize }} {...ONE_LINE}>
+      <View style={styles.title}>
+        <Txt
+          variant="label"
+          centred
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={{ fontSize, lineHeight }}
+        >
           {post.title}
         </Txt>
-        <Txt variant="caption" tone="quiet" {...ONE_LINE}>
+      </View>
+      <View style={[styles.band, { minHeight: band, backgroundColor: color }]}>
+        <Icon name={icon} size={fontSize} tone="onAccent" />
+        <Txt
+          variant="label"
+          tone="onAccent"
+          style={{ fontSize: fontSize - 2 }}
+          {...ONE_LINE}
+        >
           {formatDistance(metres)}
         </Txt>
       </View>
-      <View style={styles.corners} />
+      {/* A browser takes no taps outside a rounded corner. */}
+      <View style={StyleSheet.absoluteFill} />
     </Touch>
   );
 }
 
 const useStyles = themed(palette => ({
-  label: {
+  sign: { borderRadius: radius.field, backgroundColor: palette.page },
+  title: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: TITLE_PADDING.across,
+    paddingVertical: TITLE_PADDING.down,
+  },
+  band: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: LABEL_PADDING.gap,
-    paddingLeft: LABEL_PADDING.start,
-    paddingRight: LABEL_PADDING.end,
-    borderRadius: TARGET,
-    backgroundColor: palette.page,
+    justifyContent: 'center',
+    gap: space.xs,
+    borderBottomLeftRadius: radius.field,
+    borderBottomRightRadius: radius.field,
   },
-  // A browser takes no taps outside a rounded corner.
-  corners: { position: 'absolute', inset: 0 },
   crowd: {
-    minWidth: TARGET,
     height: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
     borderRadius: TARGET,
     backgroundColor: palette.brand,
   },

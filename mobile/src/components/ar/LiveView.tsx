@@ -20,7 +20,7 @@ import { EnterCodeSheet } from './EnterCodeSheet';
 import { AccuracyHint, AlignedHint, CheckingHint } from './Hints';
 import { LabelRing } from './LabelRing';
 import { Obstacle } from './Obstacle';
-import { PlaceCard } from './PlaceCard';
+import { GuideCard } from './GuideCard';
 import { Radar } from './Radar';
 import { SightList } from './SightList';
 import { useAlignment } from './useAlignment';
@@ -129,7 +129,7 @@ export function LiveView({ guideTo, onGuide, onCameraError }: Props) {
             compass={compass}
             scene={scene}
             onGuide={onGuide}
-            onList={listAll}
+            onOpen={open}
           />
         )}
       </View>
@@ -142,7 +142,7 @@ export function LiveView({ guideTo, onGuide, onCameraError }: Props) {
         />
       )}
       {scene && (
-        <PlaceCard
+        <GuideCard
           scene={scene}
           headingDeg={labelled ? headingDeg : undefined}
           onList={choose}
@@ -166,8 +166,7 @@ export function LiveView({ guideTo, onGuide, onCameraError }: Props) {
             ) ?? []
           }
           here={scene?.here ?? []}
-          headingDeg={headingDeg}
-          hasCompass={compass.status === 'ready'}
+          headingDeg={compass.status === 'ready' ? headingDeg : null}
           onOpen={open}
           onGuide={post => {
             closeSheet();

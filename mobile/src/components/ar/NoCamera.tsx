@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { usePermission } from '../../hooks/usePermission';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
-import { Body, Button, KindDisc, Screen, Txt } from '../common';
+import { Body, Button, Screen, Txt } from '../common';
 import { VisitOffer } from '../simulation';
 import { EnterCodeSheet } from './EnterCodeSheet';
 import { Poster } from './Poster';
@@ -41,7 +41,6 @@ function explain({ permission, onRetry }: Props) {
       };
     default:
       return {
-        welcome: true,
         title: 'See the park through your camera',
         message: WHY,
         action: (
@@ -59,18 +58,22 @@ function explain({ permission, onRetry }: Props) {
 /** AR Scan while there is no picture: why not, and every other way to a post. */
 export function NoCamera(props: Props) {
   const [entering, setEntering] = useState(false);
-  const { welcome, title, message, action } = explain(props);
+  const { title, message, action } = explain(props);
   return (
     <Screen title="AR Scan">
       <Body>
-        <View style={styles.middle}>
-          {welcome ? <Poster /> : <KindDisc icon="no-photography" size={72} />}
+        <Poster>
+          <VisitOffer />
+        </Poster>
+        <View style={styles.words}>
           <Txt variant="heading" role="heading" centred>
             {title}
           </Txt>
-          <Txt tone="quiet" centred>
+          <Txt variant="small" tone="quiet" centred>
             {message}
           </Txt>
+        </View>
+        <View style={layout.tightStack}>
           {action}
           <View style={[layout.wrap, styles.others]}>
             <MapButton />
@@ -82,7 +85,6 @@ export function NoCamera(props: Props) {
             />
           </View>
         </View>
-        <VisitOffer />
       </Body>
       {entering && <EnterCodeSheet onClose={() => setEntering(false)} />}
     </Screen>
@@ -90,11 +92,6 @@ export function NoCamera(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  middle: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.md,
-  },
-  others: { justifyContent: 'center' },
+  words: { gap: space.xs, paddingHorizontal: space.sm },
+  others: { justifyContent: 'space-evenly' },
 });

@@ -1,4 +1,4 @@
-import { compassPoint, formatDistance } from '@park-guide/core';
+import { compassPoint, formatDistance, type Post } from '@park-guide/core';
 import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import type { Position } from '../../context/PositionContext';
@@ -11,6 +11,7 @@ import { Button, Icon, ListNotice, Txt, type IconName } from '../common';
 import { VisitOffer } from '../simulation';
 import { CompassButton } from './CompassButton';
 import { useOverCamera } from './overCamera';
+import { SightRow } from './SightRow';
 import type { Scene } from './useLabelScene';
 import { howToAllow, MapButton, SettingsButton } from './WaysOn';
 
@@ -20,9 +21,10 @@ interface Props {
   compass: ReturnType<typeof useHeading>;
   scene: Scene | null;
   onGuide(postId: string): void;
-  onList(): void;
+  onOpen(post: Post): void;
 }
 
+const NEAREST_LISTED = 3;
 const WHY_LOCATION =
   'Labels need your location to show which way each post lies. Markers scan without it.';
 
@@ -104,7 +106,7 @@ function FirstReason({
   compass,
   scene,
   onGuide,
-  onList,
+  onOpen,
 }: Props) {
   if (!scene) {
     return <NoPosition position={position} />;
@@ -132,9 +134,19 @@ function FirstReason({
     <Reason
       icon="explore-off"
       title="No compass"
-      message="Labels need one to know which way you face. The list gives each post's distance and direction, and markers still scan."
+      message="Labels need one to know which way you face. Markers still scan, and these posts are nearest."
     >
-      <Button label="Show the list" onPress={onList} />
+      <View style={styles.nearest}>
+        {scene.around.slice(0, NEAREST_LISTED).map(sight => (
+          <SightRow
+            key={sight.post.id}
+            sight={sight}
+            way={compassPoint(sight.bearingDeg)}
+            reached={scene.here.includes(sight)}
+            onOpen={onOpen}
+          />
+        ))}
+      </View>
       <CompassButton onPress={compass.request} />
     </Reason>
   );
@@ -160,5 +172,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  nearest: { width: '100%', gap: space.sm },
   panel: { gap: 12, padding: space.md },
 });

@@ -12,73 +12,80 @@ import Animated, {
   clamp,
   useAnimatedStyle,
   useDerivedValue,
-  useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { sectionKinds } from '../../config/kinds';
+import type { Angle } from '../../hooks/useCoarseAngle';
 import { themed } from '../../styles/themed';
 import { LabelFace } from './LabelFace';
-import { PIN, PIN_DEPTH, sizeAt, stackHeight } from './labelSizes';
-import type { Angle } from './useCoarseHeading';
+import { MAX_ROWS, PIN, placeOfRow } from './labelSizes';
 
 interface Props {
   slot: Slot<Post>;
   headingDeg: Angle;
   viewWidth: number;
+  /** From the horizon to the top and the foot of the parent. */
+  reach: { above: number; below: number };
   textScale: number;
   onPress(slot: Slot<Post>): void;
 }
 
 const FADE = { duration: 120 };
 /** Past this turn a label is parked, so that it costs nothing as the phone moves. */
-const PARKED_DEG = FIELD_OF_VIEW_DEG * 0.6;
+export const PARKED_DEG = FIELD_OF_VIEW_DEG / 2 + 3;
 
-/** A label, and the pin under it that stands exactly on the post's bearing. */
+/** A label, and its pin, whose foot is on the horizon at the post's bearing. */
 export function PinnedLabel({
   slot,
   headingDeg,
   viewWidth,
+  reach,
   textScale,
   onPress,
 }: Props) {
   const styles = useStyles();
-  const { bearingDeg, sights } = slot;
-  const size = sizeAt(sights[0].metres, textScale);
-  const rise = stackHeight(slot.row, textScale);
-  const width = useSharedValue(slot.width);
+  const { kind, bearingDeg, row, width, sights } = slot;
 
   const turnDeg = useDerivedValue(() =>
     clamp(wrap180(bearingDeg - headingDeg.get()), -PARKED_DEG, PARKED_DEG),
   );
   const inView = useDerivedValue(() => sideOf(turnDeg.get(), 0) === 'ahead');
   const opacity = useDerivedValue(() => withTiming(inView.get() ? 1 : 0, FADE));
-  const presence = useAnimatedStyle(() => ({
-    opacity: opacity.get(),
-    display: inView.get() || opacity.get() > 0 ? 'flex' : 'none',
-  }));
+  const labelPlace = useAnimatedStyle(() => {
+    const x = pinX(turnDeg.get(), viewWidth);
+    return {
+      opacity: opacity.get(),
+      display: inView.get() || opacity.get() > 0 ? 'flex' : 'none',
+      transform: [{ translateX: labelLeft(x, width, viewWidth) }],
+    };
+  });
+  // Rounded, it changes only near the sides, where the label slides along its pin.
+  const pinAlong = useDerivedValue(() => {
+    const x = pinX(turnDeg.get(), viewWidth);
+    return Math.round(2 * (x - labelLeft(x, width, viewWidth))) / 2;
+  });
   const pinPlace = useAnimatedStyle(() => ({
-    transform: [{ translateX: pinX(turnDeg.get(), viewWidth) }],
-  }));
-  const labelPlace = useAnimatedStyle(() => ({
-    transform: [
-      {
-        translateX: labelLeft(
-          pinX(turnDeg.get(), viewWidth),
-          width.get(),
-          viewWidth,
-        ),
-      },
-    ],
+    transform: [{ translateX: pinAlong.get() }],
   }));
 
-  const drop = size.belowHorizon + PIN.foot / 2;
+  const { hangs, stem } = placeOfRow(row, textScale);
+  const edge = hangs ? 'top' : 'bottom';
+  const toHorizon = hangs ? reach.above : reach.below;
   return (
-    <>
+    <Animated.View
+      testID="label"
+      style={[
+        styles.label,
+        // A pin passes behind the rows between its label and the horizon.
+        { width, zIndex: MAX_ROWS - row, [edge]: toHorizon + stem },
+        labelPlace,
+      ]}
+    >
       <Animated.View
         style={[
           styles.pin,
-          { bottom: PIN_DEPTH - drop, height: drop + rise + size.height / 2 },
-          presence,
+          hangs && styles.hanging,
+          { [edge]: -stem - PIN.foot / 2, height: stem + 2 * PIN.foot },
           pinPlace,
         ]}
       >
@@ -86,43 +93,32 @@ export function PinnedLabel({
         <View
           style={[
             styles.foot,
-            slot.kind === 'label' && {
+            kind === 'label' && {
               backgroundColor: sectionKinds[sights[0].post.section].color,
             },
           ]}
         />
       </Animated.View>
-      <Animated.View
-        testID="label"
-        style={[
-          styles.label,
-          { bottom: PIN_DEPTH + rise, maxWidth: slot.width },
-          presence,
-          labelPlace,
-        ]}
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && width.set(layout.width)
-        }
-      >
-        <LabelFace slot={slot} size={size} onPress={() => onPress(slot)} />
-      </Animated.View>
-    </>
+      <LabelFace slot={slot} onPress={() => onPress(slot)} />
+    </Animated.View>
   );
 }
 
 const useStyles = themed(palette => ({
+  // A hidden back makes a browser move the label as a layer, with no repaint.
+  label: { position: 'absolute', left: 0, backfaceVisibility: 'hidden' },
   pin: {
     position: 'absolute',
     left: -PIN.foot / 2,
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  hanging: { flexDirection: 'column-reverse' },
   stem: {
     flex: 1,
     width: 2,
     backgroundColor: palette.onStage,
     boxShadow: `0 0 2px ${palette.scrim}`,
-    opacity: 0.85,
   },
   foot: {
     width: PIN.foot,
@@ -132,5 +128,4 @@ const useStyles = themed(palette => ({
     borderColor: palette.onStage,
     backgroundColor: palette.brand,
   },
-  label: { position: 'absolute', left: 0, zIndex: 1 },
 }));

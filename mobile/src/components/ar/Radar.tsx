@@ -9,8 +9,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
+import type { Angle } from '../../hooks/useCoarseAngle';
 import { usePalette } from '../../styles/themed';
-import type { Angle } from './useCoarseHeading';
 import type { Scene } from './useLabelScene';
 
 const RADIUS = 48;

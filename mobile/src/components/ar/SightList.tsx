@@ -1,25 +1,23 @@
 import {
   clockHour,
   compassPoint,
-  formatDistance,
-  spokenDistance,
   type Post,
   type Sight,
 } from '@park-guide/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sectionKinds } from '../../config/kinds';
+import { useCoarseAngle, type Angle } from '../../hooks/useCoarseAngle';
 import { layout } from '../../styles/layout';
 import { TARGET } from '../../styles/theme';
-import { Button, Icon, KindDisc, Sheet, Touch, Txt } from '../common';
+import { Button, Icon, Sheet, Touch, Txt } from '../common';
 import { MAX_TEXT_SCALE } from './labelSizes';
-import { useCoarseHeading, type Angle } from './useCoarseHeading';
+import { SightRow } from './SightRow';
 
 interface Props {
   sights: Sight<Post>[];
   here: Sight<Post>[];
-  headingDeg: Angle;
-  hasCompass: boolean;
+  /** Null when there is no compass. */
+  headingDeg: Angle | null;
   onOpen(post: Post): void;
   onGuide(post: Post): void;
   onClose(): void;
@@ -27,35 +25,21 @@ interface Props {
 
 const PAGE = 30;
 
-function inSteps(deg: number) {
-  'worklet';
-  return Math.round(deg / 5);
-}
-
 /** The labels in words, for screen readers, crowds and phones with no compass. */
 export function SightList({
   sights,
   here,
   headingDeg,
-  hasCompass,
   onOpen,
   onGuide,
   onClose,
 }: Props) {
   const [shown, setShown] = useState(PAGE);
-  const facingDeg = useCoarseHeading(headingDeg, inSteps);
-
-  function whereabouts(
-    sight: Sight<Post>,
-    distanceOf: (metres: number) => string,
-  ) {
-    const way = hasCompass
-      ? `${clockHour(sight.bearingDeg, facingDeg)} o'clock`
-      : compassPoint(sight.bearingDeg);
-    return here.includes(sight)
-      ? "You're here"
-      : `${distanceOf(sight.metres)}, ${way}`;
-  }
+  const facingDeg = useCoarseAngle(headingDeg);
+  const wayTo = ({ bearingDeg }: Sight) =>
+    facingDeg === null
+      ? compassPoint(bearingDeg)
+      : `${clockHour(bearingDeg, facingDeg)} o'clock`;
 
   return (
     <Sheet title="Posts around you" onClose={onClose}>
@@ -63,19 +47,12 @@ export function SightList({
         const { post } = sight;
         return (
           <View key={post.id} style={layout.row}>
-            <Touch
-              label={`${post.title}, ${whereabouts(sight, spokenDistance)}`}
-              onPress={() => onOpen(post)}
-              style={[layout.wideRow, styles.post]}
-            >
-              <KindDisc {...sectionKinds[post.section]} />
-              <View style={layout.fill}>
-                <Txt variant="strong">{post.title}</Txt>
-                <Txt variant="small" tone="quiet">
-                  {whereabouts(sight, formatDistance)}
-                </Txt>
-              </View>
-            </Touch>
+            <SightRow
+              sight={sight}
+              way={wayTo(sight)}
+              reached={here.includes(sight)}
+              onOpen={onOpen}
+            />
             <Touch
               label={`Guide me to ${post.title}`}
               onPress={() => onGuide(post)}
@@ -100,7 +77,7 @@ export function SightList({
           onPress={() => setShown(shown + PAGE)}
         />
       )}
-      {hasCompass && (
+      {headingDeg && (
         <Txt variant="small" tone="quiet">
           12 o'clock is straight ahead. If the labels are off their places, drag
           them sideways into line.

@@ -9,8 +9,8 @@ interface Settings {
 /** A browser cannot open its own settings, so there the visitor is told where they are. */
 export const howToAllow = ({ canOpenSettings }: Settings) =>
   canOpenSettings
-    ? 'Allow access in Settings.'
-    : "Allow access in this site's settings, beside the address bar.";
+    ? 'Allow it in Settings.'
+    : "Allow it in the browser's site settings.";
 
 export function SettingsButton({ canOpenSettings, openSettings }: Settings) {
   return (

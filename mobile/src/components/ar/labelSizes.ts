@@ -1,70 +1,62 @@
-import type { Post, RingSpace, Sight, Size } from '@park-guide/core';
+import type { Post, RingSpace, Size } from '@park-guide/core';
 import { TARGET } from '../../styles/theme';
+import { emsOnTwoLines } from './titleWidth';
 
 /** Larger text than this is served by the list, where it has room. */
 export const MAX_TEXT_SCALE = 1.5;
-export const PIN = { shortest: 22, foot: 12 };
-export const LABEL_PADDING = { start: 8, gap: 8, end: 16 };
+export const PIN = { shortest: 20, foot: 12 };
+export const TITLE_PADDING = { across: 8, down: 4 };
+export const MAX_ROWS = 6;
 
-const MAX_ROWS = 5;
-const ROW_GAP = 6;
-const WIDEST_SHARE = 0.8;
+const ROW_GAP = 5;
+const TITLE_EMS = { least: 5, most: 9.5 };
+const WIDEST_SHARE = 0.6;
 
 const TIERS = [
-  { withinM: 200, height: 56, fontSize: 16, belowHorizon: 14 },
-  { withinM: 500, height: 52, fontSize: 15, belowHorizon: 6 },
-  { withinM: Infinity, height: TARGET, fontSize: 14, belowHorizon: 0 },
-];
+  { withinM: 200, fontSize: 16, band: 22, minHeight: 56 },
+  { withinM: 500, fontSize: 15, band: 21, minHeight: 52 },
+  { withinM: Infinity, fontSize: 14, band: 20, minHeight: TARGET },
+].map(tier => ({ ...tier, lineHeight: tier.fontSize + 2 }));
 
-const grown = (height: number, textScale: number) =>
-  height + 32 * (textScale - 1);
+/** Nearer labels are larger. */
+export const sizeAt = (metres: number) =>
+  TIERS.find(({ withinM }) => metres < withinM) ?? TIERS[0];
 
-/** Nearer labels are larger, and their pins stand further down the picture. */
-export function sizeAt(metres: number, textScale: number) {
-  const tier = TIERS.find(({ withinM }) => metres < withinM) ?? TIERS[0];
-  return {
-    ...tier,
-    disc: tier.height - 16,
-    height: grown(tier.height, textScale),
-  };
+const rowHeight = (textScale: number) =>
+  (2 * TIERS[0].lineHeight + TIERS[0].band) * textScale +
+  2 * TITLE_PADDING.down +
+  ROW_GAP;
+
+/** Every third row hangs under the horizon, so that a tall stack still stands on it. */
+const hangingOf = (rows: number) => Math.floor(rows / 3);
+
+/** How far this many rows reach from the horizon. */
+export function reachOf(rows: number, textScale: number) {
+  const stack = (count: number) => PIN.shortest + count * rowHeight(textScale);
+  const hanging = hangingOf(rows);
+  return { above: stack(rows - hanging), below: stack(hanging) };
 }
 
-export const rowHeight = (textScale: number) =>
-  grown(TIERS[0].height, textScale) + ROW_GAP;
-
-/** From the horizon to the top of this many rows. */
-export const stackHeight = (rows: number, textScale: number) =>
-  PIN.shortest + rows * rowHeight(textScale);
-
-export const PIN_DEPTH = TIERS[0].belowHorizon + PIN.foot;
-
-/** A generous guess: the label shrinks to its text, and a longer text is cut short. */
-function emsOf(text: string): number {
-  return [...text].reduce((ems, letter) => {
-    if (/[\u1100-\u{10ffff}mwMW]/u.test(letter)) {
-      return ems + 1;
-    }
-    if (/[ fijlrtI.,']/.test(letter)) {
-      return ems + 0.42;
-    }
-    return ems + (letter === letter.toLowerCase() ? 0.66 : 0.78);
-  }, 0);
+/** A row's side of the horizon, and the length of its pins. */
+export function placeOfRow(row: number, textScale: number) {
+  const hangs = hangingOf(row + 1) > hangingOf(row);
+  return { hangs, stem: reachOf(row, textScale)[hangs ? 'below' : 'above'] };
 }
 
 export function ringSpace(field: Size, textScale: number): RingSpace<Post> {
   const rowsThatFit = Math.floor(
-    (field.height - PIN.shortest - PIN_DEPTH) / rowHeight(textScale),
+    (field.height - 2 * PIN.shortest) / rowHeight(textScale),
   );
-  const { start, gap, end } = LABEL_PADDING;
   return {
     viewWidth: field.width,
     rows: Math.max(1, Math.min(MAX_ROWS, rowsThatFit)),
-    crowdWidth: 64 * textScale,
-    widthOf({ post, metres }: Sight<Post>) {
-      const { disc, fontSize } = sizeAt(metres, textScale);
-      const text = Math.max(emsOf(post.title), 3.5) * fontSize * textScale;
+    crowdWidth: 56 * textScale,
+    widthOf({ post, metres }) {
+      const { least, most } = TITLE_EMS;
+      const ems = Math.max(least, Math.min(most, emsOnTwoLines(post.title)));
       return Math.min(
-        start + disc + gap + text + end,
+        Math.ceil(ems * sizeAt(metres).fontSize * textScale) +
+          2 * TITLE_PADDING.across,
         field.width * WIDEST_SHARE,
       );
     },

@@ -1,5 +1,11 @@
 import { radius, space, TARGET } from '../../styles/theme';
 import { themed } from '../../styles/themed';
+import { MAX_TEXT_SCALE } from './labelSizes';
+
+export const ONE_LINE = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_TEXT_SCALE,
+};
 
 /** What lies over the camera is opaque, and lifted off the picture by a shadow. */
 export const useOverCamera = themed(palette => {

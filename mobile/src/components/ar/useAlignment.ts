@@ -2,8 +2,8 @@ import { FIELD_OF_VIEW_DEG, wrap180 } from '@park-guide/core';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import type { Angle } from '../../hooks/useCoarseAngle';
 import type { Steer } from '../simulation/types';
-import type { Angle } from './useCoarseHeading';
 
 /** Further than a thumb slips during a tap, in dp. */
 const DRAG_START = 16;

@@ -58,7 +58,7 @@ export function NearbyList({
           testID="nearby-list"
           list={posts}
           rows={rows}
-          windowSize={7}
+          windowSize={5}
           {...scrollHandlers}
           renderRow={post => (
             <NearbyRow

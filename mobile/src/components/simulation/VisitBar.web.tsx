@@ -1,6 +1,10 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { simulation, useIsSimulated } from '../../device/simulation.web';
+import {
+  simulation,
+  useIsSimulated,
+  useVisit,
+} from '../../device/simulation.web';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
 import { themed } from '../../styles/themed';
@@ -12,10 +16,8 @@ import { MarkerPicker } from './MarkerPicker.web';
 export function VisitBar() {
   const styles = useStyles();
   const [picking, setPicking] = useState(false);
-  const holding = useSyncExternalStore(
-    simulation.subscribe,
-    () => simulation.get()?.heldCode,
-  );
+  const holding = useVisit(visit => visit?.heldCode);
+  const filming = useVisit(visit => visit?.filming);
   if (!useIsSimulated()) {
     return null;
   }
@@ -26,17 +28,20 @@ export function VisitBar() {
           Simulated visit
         </Txt>
         <Txt variant="caption" tone="onStage">
-          Drag or use arrow keys to look and walk
+          {filming
+            ? 'Drag or use arrow keys to look and walk'
+            : 'Distances are from a made-up position'}
         </Txt>
       </View>
-      {holding ? (
+      {holding && (
         <StageButton
           icon="hide-image"
           caption="Put away"
           label="Put away the marker"
           onPress={() => simulation.hold(null)}
         />
-      ) : (
+      )}
+      {filming && !holding && (
         <StageButton
           icon="qr-code-2"
           caption="Marker"

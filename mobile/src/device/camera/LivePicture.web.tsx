@@ -2,7 +2,13 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { FILL, type PictureProps } from './picture.web';
 
 const REAR_CAMERA = {
-  video: { facingMode: 'environment', width: 1280, height: 720 },
+  video: {
+    facingMode: 'environment',
+    width: 1280,
+    height: 720,
+    // Otherwise a camera of another shape is cropped to that size.
+    resizeMode: 'none',
+  },
 };
 
 export function LivePicture({ onReady, onError }: PictureProps) {

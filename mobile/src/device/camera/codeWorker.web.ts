@@ -6,7 +6,7 @@ import { codeAt } from './codeInView';
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
 const detector = new BarcodeDetector({ formats: ['qr_code'] });
 
-onmessage = async ({ data: frame, ports }: MessageEvent<ImageBitmap>) => {
+onmessage = async ({ data: frame, ports }: MessageEvent<VideoFrame>) => {
   try {
     const found = await detector.detect(frame);
     ports[0].postMessage(

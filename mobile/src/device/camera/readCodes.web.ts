@@ -1,15 +1,17 @@
 import type { SeenCode, Size } from '@park-guide/core';
 import { codeInView } from './codeInView';
+import type { Picture } from './picture.web';
 
 let worker: Worker | undefined;
 
 /** Decodes in a worker, loaded on first use, so that labels never wait for it. */
 export async function readCodes(
-  picture: ImageBitmapSource,
+  picture: Picture,
   view: Size,
 ): Promise<SeenCode[]> {
-  const frame = await createImageBitmap(picture);
-  const size = { width: frame.width, height: frame.height };
+  // Unlike a bitmap, a VideoFrame is made without converting any pixel on this thread.
+  const frame = new VideoFrame(picture, { timestamp: 0 });
+  const size = { width: frame.displayWidth, height: frame.displayHeight };
   const codes = await new Promise<SeenCode[]>((resolve, reject) => {
     const { port1, port2 } = new MessageChannel();
     port1.onmessage = ({ data }) => {

@@ -27,7 +27,7 @@ export const addPost = (title, bearingDeg = 0, metres = 120) =>
 
 export async function face(bearingDeg, pose?) {
   act(() => fakeSensors.face(bearingDeg, CENTRE, pose));
-  await settle(300);
+  await settle(600);
 }
 
 export async function openScan({ facing = 0, path = 'ar' } = {}) {
@@ -45,13 +45,13 @@ export async function showCodes(...codes) {
 export function labels() {
   return Object.fromEntries(
     screen.queryAllByTestId('label', EVEN_HIDDEN).flatMap(view => {
-      const { display, transform, maxWidth, bottom } = getAnimatedStyle(view);
+      const { display, transform, width, bottom, top } = getAnimatedStyle(view);
       const button = within(view).getByRole('button', EVEN_HIDDEN);
       const name = button.props.accessibilityLabel;
-      const x = transform[0].translateX + maxWidth / 2;
+      const x = transform[0].translateX + width / 2;
       return display === 'none'
         ? []
-        : [[name.split(',')[0], { name, button, x, bottom }]];
+        : [[name.split(',')[0], { name, button, x, row: bottom ?? -top }]];
     }),
   );
 }

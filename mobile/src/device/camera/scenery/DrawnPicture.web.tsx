@@ -67,5 +67,9 @@ export default function DrawnPicture({ view, onReady }: PictureProps) {
     onReady(pen.canvas);
     return simulation.subscribe(paint);
   }, [view, onReady]);
+  useEffect(() => {
+    simulation.film(true);
+    return () => simulation.film(false);
+  }, []);
   return <canvas ref={canvas} style={FILL} aria-hidden />;
 }

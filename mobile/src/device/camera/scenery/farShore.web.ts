@@ -9,8 +9,6 @@ import {
   type Pen,
 } from './brush.web';
 
-const CLOUD =
-  'M-70 0a14 14 0 0 1 17-14a22 22 0 0 1 34-13a27 27 0 0 1 50 6a17 17 0 0 1 25 9a12 12 0 0 1 16 12Z';
 const SPIRE = 'M-7 0V-66H-5L0-104L5-66H7V-44L26-36V0Z';
 const DOME = 'M-22 0V-50H-12V-62Q-12-76-1-78L0-90L1-78Q12-76 12-62V-50H22V0Z';
 
@@ -25,7 +23,7 @@ export function paintSunAndClouds(pen: Pen) {
   scatter(15, () => {
     const height = between(105, 350);
     place(-height, height / 260 + 0.15);
-    shape(fade(pen, -44, 0, scenery.cloud), CLOUD);
+    shape(fade(pen, -44, 0, scenery.cloud), outlines.cloud);
   });
 }
 

@@ -8,14 +8,13 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { sectionKinds } from '../../config/kinds';
+import type { Angle } from '../../hooks/useCoarseAngle';
 import { useGo } from '../../navigation/useGo';
 import { layout } from '../../styles/layout';
 import { space, TARGET } from '../../styles/theme';
 import { themed } from '../../styles/themed';
 import { Button, Icon, IconButton, KindDisc, Touch, Txt } from '../common';
-import { ONE_LINE } from './LabelFace';
-import { useOverCamera } from './overCamera';
-import type { Angle } from './useCoarseHeading';
+import { ONE_LINE, useOverCamera } from './overCamera';
 import type { Scene } from './useLabelScene';
 
 interface CardProps {
@@ -86,7 +85,7 @@ interface Props {
 }
 
 /** The post that the visitor has reached, or else the one that they are being guided to. */
-export function PlaceCard({
+export function GuideCard({
   scene: { here, guided },
   headingDeg,
   onList,
