@@ -13,7 +13,7 @@ export interface Destination extends LatLng {
 export type Walks = ReadonlyMap<string, Walk>;
 
 // Leaves most of a 16 ms frame to the screen.
-const SLICE_MS = 5;
+const SLICE_MS = 4;
 
 /** Runs one search at a time, between frames, for every place that anyone wants. */
 export function createWalkSearch(walker: Walker) {

@@ -53,6 +53,13 @@ const facilitiesSchema = z
 
 export type ParkFacility = z.output<typeof facilitySchema>;
 
+const FAULTS: Record<string, string | undefined> = {
+  ENOENT:
+    'no such file. docs/your-own-park.md tells how to make a park folder.',
+  ERR_ENCODING_INVALID_ENCODED_DATA:
+    'it is not UTF-8 text. Save it again as UTF-8.',
+};
+
 /** A JSON file's checked content. The error names the file and the fault. */
 export async function readJsonFile<T>(file: string, schema: z.ZodType<T>) {
   try {
@@ -61,10 +68,7 @@ export async function readJsonFile<T>(file: string, schema: z.ZodType<T>) {
     );
     return readInput(schema, JSON.parse(text));
   } catch (cause) {
-    const fault =
-      codeOf(cause) === 'ENOENT'
-        ? 'no such file. docs/your-own-park.md tells how to make a park folder.'
-        : (cause as Error).message;
+    const fault = FAULTS[codeOf(cause) ?? ''] ?? (cause as Error).message;
     throw new Error(`${file}: ${fault}`, { cause });
   }
 }

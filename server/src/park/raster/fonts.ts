@@ -3,18 +3,11 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { GlobalFonts } from '@napi-rs/canvas';
 
-/** Noto Sans itself has Latin, Greek, Cyrillic and Devanagari. */
-const OTHER_SCRIPTS = [
-  'arabic',
-  'hebrew',
-  'thai',
-  'bengali',
-  'tamil',
-  'tc',
-  'sc',
-  'jp',
-  'kr',
-];
+/** It has most alphabets, from Latin and Cyrillic to Thai and those of India. */
+const MAIN_FONT = 'google-sans';
+const OTHER_FONTS = ['arabic', 'tc', 'sc', 'jp', 'kr'].map(
+  script => `noto-sans-${script}`,
+);
 
 /** Lists of font families, as CSS writes them. */
 export interface Typefaces {
@@ -43,7 +36,7 @@ function register(file: string): string {
   return `"${families.get(file)}"`;
 }
 
-/** A Noto font comes in slices, of which only those that hold a wanted character are loaded. */
+/** A font comes in slices, of which only those that hold a wanted character are loaded. */
 function slicesOf(font: string, wanted: number[]) {
   const folder = folderOf(`@fontsource-variable/${font}`);
   const table: Record<string, string> = JSON.parse(
@@ -70,16 +63,16 @@ function slicesOf(font: string, wanted: number[]) {
 
 /**
  * Loads what the text needs from the bundled fonts, so that the map looks the
- * same on any machine. The park's `ownFonts`, then Unifont, take what Noto lacks.
+ * same on any machine. The park's `ownFonts`, then Unifont, take what those lack.
  */
 export function loadTypefaces(text: string, ownFonts: string[]): Typefaces {
   const wanted = [...new Set(` ${text}`)].map(letter => letter.codePointAt(0)!);
-  const base = slicesOf('noto-sans', wanted);
+  const base = slicesOf(MAIN_FONT, wanted);
   const rest = wanted.filter(code => !base.covered.has(code));
   // The font that covers most goes first, so that Han characters take the local form.
-  const others = OTHER_SCRIPTS.map(script =>
-    slicesOf(`noto-sans-${script}`, rest),
-  ).sort((a, b) => b.covered.size - a.covered.size);
+  const others = OTHER_FONTS.map(font => slicesOf(font, rest)).sort(
+    (a, b) => b.covered.size - a.covered.size,
+  );
   const files = [base, ...others]
     .flatMap(({ stems }) => stems.map(stem => `${stem}-normal.woff2`))
     .concat(ownFonts);

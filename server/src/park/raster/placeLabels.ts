@@ -16,14 +16,14 @@ const RULES: Record<
   NameKind,
   { fontDp: number; fromDp: number; growDp?: number }
 > = {
-  water: { fontDp: 11, fromDp: 32, growDp: 7 },
-  park: { fontDp: 10.5, fromDp: 44, growDp: 4 },
-  landmark: { fontDp: 10.5, fromDp: 14, growDp: 3 },
-  river: { fontDp: 11, fromDp: 0 },
-  road: { fontDp: 10.5, fromDp: 0 },
+  water: { fontDp: 12, fromDp: 32, growDp: 7 },
+  park: { fontDp: 11, fromDp: 44, growDp: 4 },
+  landmark: { fontDp: 11, fromDp: 14, growDp: 3 },
+  river: { fontDp: 12, fromDp: 0 },
+  road: { fontDp: 11, fromDp: 0 },
   district: { fontDp: 13, fromDp: 0 },
-  square: { fontDp: 10, fromDp: 40 },
-  street: { fontDp: 10, fromDp: 0 },
+  square: { fontDp: 10.5, fromDp: 40 },
+  street: { fontDp: 10.5, fromDp: 0 },
 };
 const PRECEDENCE = Object.keys(RULES);
 /** Closer in than this, streets are named; further out, districts. */
