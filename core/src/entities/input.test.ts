@@ -44,3 +44,9 @@ test.each([
 ])('the typed code "%s" is %s', (typed, code) => {
   expect(readTypedCode(typed)).toBe(code);
 });
+
+test('a phone number copied from an address book is taken', () => {
+  expect(
+    readPatch('exhibitions', { phone: '\u202a(+358) 9\u20114321\u202c' }),
+  ).toEqual({ phone: '(+358) 9\u20114321' });
+});

@@ -135,8 +135,10 @@ export const resources = {
       kind: oneOf(choices.EXHIBITION_KINDS).nullable(),
       wheelchair: oneOf(choices.WHEELCHAIR_ACCESS).nullable(),
       website: webLink.nullable(),
+      // A number copied from an address book carries invisible direction marks.
       phone: text(40)
-        .regex(/^\+?[\d\s()./–-]*\d[\s)]*$/, 'must be a phone number')
+        .overwrite(value => value.replace(/[\u200b-\u200f\u202a-\u202e]/g, ''))
+        .regex(/^\(?\+?[\d\s()./\u2010-\u2015-]*\d[\s)]*$/, 'must be a phone number')
         .nullable(),
     },
     {
