@@ -3,7 +3,7 @@ import { mkdir, open } from 'node:fs/promises';
 import path from 'node:path';
 import type { Config } from '../config';
 import { hasDatabase, onDemand } from '../db/open';
-import { unlessGone } from '../media/files';
+import { unlessGone } from '../files';
 import { readManifest } from '../paths';
 import {
   DATABASE,

@@ -4,7 +4,7 @@ import type { Config } from '../config';
 import type { Sql } from '../db/database';
 import { lockSetUp } from '../db/migrate';
 import { hasDatabase, onDemand } from '../db/open';
-import { flush } from '../media/files';
+import { flush } from '../files';
 import { withStaging } from '../media/staging';
 import { removeDeleted } from '../media/sweep';
 import { readArchive } from './readArchive';

@@ -3,7 +3,7 @@ import { open, rename, rm, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 import { MB } from '@park-guide/core';
 import { Header } from 'tar';
-import { flush } from '../media/files';
+import { flush } from '../files';
 import { CHECKSUMS, DATABASE, FOLDER } from './format';
 
 const BLOCK = 512;

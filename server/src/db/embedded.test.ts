@@ -2,9 +2,11 @@ import {
   existsSync,
   mkdirSync,
   readdirSync,
+  readFileSync,
   renameSync,
   rmSync,
   statSync,
+  writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
 import { readConfig } from '../config';
@@ -12,6 +14,7 @@ import { eventually } from '../testing/processes';
 import { keepDoing, sitePerTest } from '../testing/site';
 import { signIn } from '../testing/testServer';
 import { POSTGRES_URL } from '../testing/testStorage';
+import { openEngine } from './engine';
 import { tryLock } from './folderLock';
 import { withDatabase } from './open';
 
@@ -38,6 +41,34 @@ describeUnlessPostgres('the embedded database', () => {
       '700',
       '600',
     ]);
+  });
+
+  // A PGlite with another major version must not ship without a way to convert folders.
+  test("is PostgreSQL 19, and leaves another version's folder alone", async () => {
+    const version = inData('database/PG_VERSION');
+    expect(readFileSync(version, 'utf8')).toBe('19\n');
+
+    writeFileSync(version, '17\n');
+    const { code, stderr } = await site.cli(['user', 'list']);
+    expect(code).toBe(1);
+    expect(stderr).toMatch(/is a PostgreSQL 17 database.* Run "backup"/);
+    expect(readFileSync(version, 'utf8')).toBe('17\n');
+  });
+
+  test('syncs to the disk at each commit, and not for a read', async () => {
+    const engine = await openEngine(inData('database'));
+    const { stream_ops: hooks } = engine.Module.NODEFS;
+    const { fsync } = hooks;
+    const synced = [];
+    hooks.fsync = stream => synced.push(stream.path) && fsync(stream);
+    try {
+      await engine.exec('SELECT FROM marker_codes');
+      expect(synced).toEqual([]);
+      await engine.exec(`INSERT INTO marker_codes VALUES ('ACDE3467')`);
+      expect(synced).toEqual([expect.stringContaining('/pg_wal/')]);
+    } finally {
+      await engine.close();
+    }
   });
 
   test('refuses a second server, even on a path too long for a socket', async () => {

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import type { Config } from '../config';
 import { connect, type Database } from './database';
-import { embeddedFolder, openEmbedded } from './embedded';
+import { openEmbedded } from './embedded';
+import { embeddedFolder } from './engine';
 import { migrate } from './migrate';
 
 type Location = Pick<Config, 'dataDir' | 'databaseUrl'>;

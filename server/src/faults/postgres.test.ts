@@ -4,6 +4,8 @@ import { eventually } from '../testing/processes';
 import { keepDoing, sitePerTest } from '../testing/site';
 import { signIn } from '../testing/testServer';
 import { POSTGRES_URL } from '../testing/testStorage';
+import { filesFor, filesIn, upload } from '../testing/uploads';
+import { anyPicture } from '../testing/validRequests';
 
 const describeOnPostgres = POSTGRES_URL ? describe : describe.skip;
 
@@ -46,6 +48,44 @@ describeOnPostgres('two servers on one database', () => {
     }
     await a.post('/auth/login').send(account).expect(429);
     await b.post('/auth/login').send(account).expect(429);
+  });
+
+  test('share uploads, previews and deletions', async () => {
+    const [a, b] = await startBoth();
+    const account = await site.addEditor();
+    const [atA, atB] = await Promise.all(
+      [a, b].map(({ url }) => signIn(url, account)),
+    );
+    const { body: draft } = await atA
+      .post('/exhibitions')
+      .send({ name: 'Archive', lat: 60, lng: 24 });
+    const picture = await anyPicture();
+
+    const [{ body: media }, retried] = await Promise.all(
+      [atA, atB].map(editor =>
+        upload(editor, picture, { exhibitionId: draft.id })
+          .set('Idempotency-Key', 'one')
+          .expect(201),
+      ),
+    );
+    expect(retried.body.id).toBe(media.id);
+    expect(filesIn(site.env)).toEqual(filesFor([media]));
+    await b.visitor.get(media.url).expect(200);
+
+    await atB.delete(`/exhibitions/${draft.id}`).expect(204);
+    await a.visitor.get(media.url).expect(404);
+    expect(filesIn(site.env)).toEqual([]);
+  });
+
+  test('load the sample once between them', async () => {
+    const servers = await Promise.all(
+      [1, 2].map(() => site.serve(['--sample'])),
+    );
+    expect(
+      servers.filter(({ printed }) => printed.stdout.includes('Password')),
+    ).toHaveLength(1);
+    const { body } = await servers[0].visitor.get('/media');
+    expect(filesIn(site.env)).toEqual(filesFor(body));
   });
 
   test('never show what the other has unpublished, even under load', async () => {

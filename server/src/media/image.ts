@@ -39,7 +39,9 @@ async function openHeic(buffer: Buffer, icc?: Buffer) {
     width: number;
     height: number;
   }>('heic-decode', null, { buffer });
-  const picture = sharp(data, { raw: { width, height, channels: 4 } });
+  const picture = sharp(Buffer.from(data.buffer), {
+    raw: { width, height, channels: 4 },
+  });
   if (!icc || icc.length > MAX_PROFILE_BYTES || hasTransparency(data)) {
     return picture;
   }

@@ -25,6 +25,9 @@ export async function inWorker<Result>(
   const worker = new Worker(SCRIPT, {
     eval: true,
     execArgv: [],
+    // Keeps what a decoder prints out of the log.
+    stdout: true,
+    stderr: true,
     workerData: { file, method, args },
   });
   try {

@@ -29,6 +29,12 @@ function explainForm(error: Error): never {
   switch (codeOf(error)) {
     case 'LIMIT_FILE_SIZE':
       throw overEveryLimit();
+    case 'LIMIT_FIELD_VALUE':
+      throw Refusal.about(
+        400,
+        (error as multer.MulterError).field!,
+        'is too long',
+      );
     case 'LIMIT_FILE_COUNT':
     case 'LIMIT_UNEXPECTED_FILE':
       throw Refusal.about(400, 'file', 'must be the only file in the form');

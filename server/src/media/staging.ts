@@ -13,7 +13,7 @@ import {
 import path from 'node:path';
 import type { Config } from '../config';
 import type { Database } from '../db/database';
-import { flush, unlessGone } from './files';
+import { flush, unlessGone } from '../files';
 import { isFileName, nameOf, urlOf } from './names';
 
 /** A database, and the folder that holds the files of its media rows. */
@@ -57,18 +57,18 @@ async function undo({ db, config }: MediaStore, dir: string) {
     unlessGone,
   );
   if (journal) {
-    const strays = await db.transaction('owner', async sql => {
+    await db.transaction('owner', async sql => {
       // Waits for the writer: a COMMIT whose answer was lost may still go through.
       await sql('SELECT FROM content_version FOR SHARE');
-      return sql<{ placed: string }>(
-        `SELECT placed FROM unnest($1::text[]) AS placed
-         WHERE NOT EXISTS (SELECT FROM media WHERE placed IN (url, thumb_url))`,
+      const strays = await sql<{ placed: string }>(
+        `SELECT unnest($1::text[]) AS placed
+         EXCEPT SELECT url FROM media EXCEPT SELECT thumb_url FROM media`,
         [journal.split('\n').filter(isFileName).map(urlOf)],
       );
+      for (const { placed } of strays) {
+        await rm(path.join(config.mediaDir, nameOf(placed)), { force: true });
+      }
     });
-    for (const { placed } of strays) {
-      await rm(path.join(config.mediaDir, nameOf(placed)), { force: true });
-    }
   }
   await removeFolder(dir);
 }

@@ -5,6 +5,8 @@ import {
   Conversion,
   FilePathSource,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -22,6 +24,9 @@ const EXPORT_AGAIN = 'Export it as MP4 with H.264 (8-bit, 4:2:0) and AAC';
 
 /** H.264 Baseline, Main and High; HEVC Main and Main 10. */
 const PLAYS_ON_PHONES = /^(avc[13]\.(42|4d|64)|(hvc1|hev1)\.[12]\.)/i;
+
+// Its warnings would break up the JSON log.
+Logging.level = LogLevel.Silent;
 
 /** One picture track and one sound track. Cameras log their position in others. */
 async function chooseTracks(input: Input) {
@@ -76,7 +81,6 @@ async function repack(input: Input, tracks: InputTrack[], file: string) {
       audio: keepChosen,
       copy: { mode: 'forced', shiftTolerance: Infinity },
       tags: {},
-      showWarnings: false,
     });
     if (conversion.utilizedTracks.length < tracks.length) {
       throw unusable(`cannot be kept whole as an MP4. ${EXPORT_AGAIN}`);

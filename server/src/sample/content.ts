@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { readInput } from '@park-guide/core';
 import * as z from 'zod';
+import { unlessGone } from '../files';
 
 // Only what differs from the API is declared here: the other fields of a record
 // are checked as an editor's would be. Days count from the day of loading.
@@ -37,15 +38,13 @@ export type SampleContent = {
 export const blaming = (file: string) => (error: Error) =>
   Promise.reject(new Error(`${file}: ${error.message}`, { cause: error }));
 
-/** Reads the lists of a park folder's `content/`. */
+/** Reads the lists of a park folder's `content/`. One that is left out is empty. */
 export async function readContent(dir: string): Promise<SampleContent> {
   const lists = Object.entries(FILES).map(([name, record]) => {
     const file = path.join(dir, `${name}.json`);
     return readFile(file)
-      .then(bytes => [
-        name,
-        readInput(z.array(record), JSON.parse(new TextDecoder().decode(bytes))),
-      ])
+      .then(bytes => JSON.parse(new TextDecoder().decode(bytes)), unlessGone)
+      .then(list => [name, readInput(z.array(record), list ?? [])])
       .catch(blaming(file));
   });
   return Object.fromEntries(await Promise.all(lists));

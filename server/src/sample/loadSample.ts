@@ -14,7 +14,7 @@ import { insertMedia } from '../media/insertMedia';
 import type { Staging } from '../media/staging';
 import { zoneOffsets } from '../zoneOffsets';
 import { prepareAttachments } from './attachments';
-import { readContent, type Attachment } from './content';
+import { blaming, readContent, type Attachment } from './content';
 
 type Parent = { postId: string } | { exhibitionId: string };
 
@@ -39,14 +39,19 @@ export async function loadSample(
   const prepared = await prepareAttachments(content, dir, staging.dir);
   const { date, instant } = calendarOf(park.timeZone);
 
-  const add = async (resource: Resource, fields: object) =>
-    (
-      await insertRecord(
-        sql,
-        resource,
-        readNew(resource, { published: true, ...fields }),
-      )
-    ).id;
+  const insert = async (resource: Resource, fields: object) =>
+    insertRecord(
+      sql,
+      resource,
+      readNew(resource, { published: true, ...fields }),
+    );
+  const add = (resource: Resource, fields: Record<string, unknown>) =>
+    insert(resource, fields).then(
+      record => record.id,
+      blaming(
+        `${dir}, ${resource} ${JSON.stringify(fields.title ?? fields.name ?? fields)}`,
+      ),
+    );
   const attach = async (parent: Parent, { file, altText }: Attachment) =>
     (
       await insertMedia(sql, staging, prepared.get(file)!, {

@@ -10,11 +10,16 @@ const FROM_SOURCE = [
   path.join(packageRoot, 'server/src/cli/index.ts'),
 ];
 
+/** With MAX_FILE_BLOCKS, the system fails a write past that size, as on a full disk. */
 type Settings = { DATA_DIR: string } & Record<string, string>;
 
 /** Takes nothing from this shell or a .env file, so a test never finds a real database. */
 function startCli(env: Settings, args: string[], program = FROM_SOURCE) {
-  const child = spawn(process.execPath, [...program, ...args], {
+  const limit = env.MAX_FILE_BLOCKS
+    ? ['sh', '-c', 'ulimit -f $MAX_FILE_BLOCKS && exec "$@"', 'sh']
+    : [];
+  const [command, ...rest] = [...limit, process.execPath, ...program, ...args];
+  const child = spawn(command, rest, {
     cwd: env.DATA_DIR,
     env: { PATH: process.env.PATH, PORT: '0', ...env },
   });
@@ -60,6 +65,7 @@ export function spawnServer(
   const { child, printed, ended } = startCli(env, ['serve', ...args], program);
   const address = () => /(http:\/\/\S+)\n/.exec(printed.stdout)?.[1];
   return {
+    pid: child.pid,
     printed,
     /** Gives its address. */
     async ready() {

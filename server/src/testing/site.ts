@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 import { readConfig } from '../config';
-import { withDatabase } from '../db/open';
+import { onDemand, withDatabase } from '../db/open';
 import { runCli, spawnServer } from './processes';
 import { addTestAccount } from './testServer';
 import { createStorage } from './testStorage';
@@ -15,6 +15,11 @@ export function sitePerTest(storageOptions = {}) {
     cli: (args: string[], input?: string) => runCli(site.env, args, input),
     addEditor: () =>
       withDatabase(readConfig(site.env), db => addTestAccount(db, 'editor')),
+    /** One statement as the owner, past row security. */
+    sql: (text: string, values?: unknown[]) =>
+      onDemand(readConfig(site.env)).transaction('owner', sql =>
+        sql(text, values),
+      ),
     spawn(args?: string[]) {
       servers.push(spawnServer(site.env, args));
       return servers.at(-1);
@@ -22,7 +27,7 @@ export function sitePerTest(storageOptions = {}) {
     async serve(args?: string[]) {
       const server = site.spawn(args);
       const url = await server.ready();
-      return { ...server, url, visitor: supertest(url) };
+      return { ...server, url, env: site.env, visitor: supertest(url) };
     },
   };
 

@@ -1,7 +1,7 @@
 import { open } from 'node:fs/promises';
 import path from 'node:path';
 import pLimit from 'p-limit';
-import { codeOf } from '../errors';
+import { codeOf } from './errors';
 
 export const unlessGone = (error: unknown) =>
   codeOf(error) === 'ENOENT' ? undefined : Promise.reject(error);
