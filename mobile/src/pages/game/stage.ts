@@ -3,14 +3,13 @@ import {
   Box3,
   Group,
   OrthographicCamera,
-  PMREMGenerator,
   Scene,
   Vector3,
   WebGLRenderer,
 } from 'three';
-import { RoomEnvironment } from 'three/addons/environments/RoomEnvironment.js';
 import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
 import type { Anchor } from '../../components/game/messages';
+import { lightsFor } from './lights';
 
 /** The model's longest side, in marker widths. */
 const MODEL_SIZE = 1.6;
@@ -44,15 +43,7 @@ export async function showModel(
   renderer.domElement.addEventListener('webglcontextlost', onLost);
   document.body.append(renderer.domElement);
 
-  const scene = new Scene().add(mount);
-  // Without surroundings to mirror, metal would be black.
-  scene.environment = new PMREMGenerator(renderer).fromScene(
-    new RoomEnvironment(),
-    0,
-    0.1,
-    100,
-    { size: 32 },
-  ).texture;
+  const scene = new Scene().add(mount, ...lightsFor(model));
 
   // One unit is one dp, from the top left.
   const camera = new OrthographicCamera(0, 1, 0, -1, -5000, 5000);
@@ -64,6 +55,7 @@ export async function showModel(
   };
   window.addEventListener('resize', fit);
   fit();
+  renderer.compile(scene, camera);
 
   const goal = new Vector3();
   let lastMs = 0;
