@@ -2,17 +2,16 @@ import {
   type EarthField,
   earthFieldAt,
   type LatLng,
-  RAD_PER_DEG,
   wrap180,
 } from '@park-guide/core';
 import {
-  GRAVITY,
   idealReadings,
   type Pose,
 } from '@park-guide/core/src/heading/testing/idealPhone';
 import { Platform } from 'react-native';
 import type { OrientationData, SensorData } from 'react-native-sensors';
 import { Observable, share, type Subscriber } from 'rxjs';
+import { nativeEvents } from '../src/device/testing/nativeSensors';
 
 type Sensor = 'accelerometer' | 'gyroscope' | 'magnetometer' | 'orientation';
 type Readings = ReturnType<typeof idealReadings>;
@@ -55,42 +54,18 @@ export const magnetometer = stream<SensorData>('magnetometer');
 export const orientation = stream<OrientationData>('orientation');
 export const setUpdateIntervalForType = (sensor: Sensor) => paced.add(sensor);
 
-function emit(
-  { accel, gyro, mag, attitude }: Readings,
-  stepSec = FRAME_SEC,
-  headingErrorDeg?: number,
-) {
-  clockMs += stepSec * 1000;
-  const timestamp = Math.floor(clockMs);
-  const [w, x, y, z] = attitude;
-  if (Platform.OS === 'ios') {
-    // Core Motion's world is north, west, up, and its acceleration is in g, negated.
-    running.get('orientation')?.next({
-      qw: (w + z) * Math.SQRT1_2,
-      qx: (x + y) * Math.SQRT1_2,
-      qy: (y - x) * Math.SQRT1_2,
-      qz: (z - w) * Math.SQRT1_2,
-      acceleration: accel.map(part => -part / GRAVITY),
-      rotationRate: gyro,
-      magneticField: level === 0 ? [0, 0, 0] : mag,
-      accuracy: level - 1,
-      timestamp,
-    });
-    return;
+function emit(readings: Readings) {
+  clockMs += FRAME_SEC * 1000;
+  const events = nativeEvents[Platform.OS](readings, level);
+  for (const [name, body] of Object.entries(events)) {
+    running
+      .get(name.toLowerCase())
+      ?.next({ ...body, timestamp: Math.floor(clockMs) });
   }
-  const send = (sensor: Sensor, data: object) =>
-    running.get(sensor)?.next({ ...data, accuracy: level, timestamp });
-  const headingError = headingErrorDeg && headingErrorDeg * RAD_PER_DEG;
-  send('orientation', { qw: w, qx: x, qy: y, qz: z, headingError });
-  send('magnetometer', { x: mag[0], y: mag[1], z: mag[2] });
-  send('accelerometer', { x: accel[0], y: accel[1], z: accel[2] });
-  send('gyroscope', { x: gyro[0], y: gyro[1], z: gyro[2] });
 }
 
 /** Drives the patched library's streams, in the conventions of `Platform.OS`. */
 export const fakeSensors = {
-  /** One sample, given in the heading filter's units and frames. */
-  emit,
   /** Turns, over half a second, until the camera faces this TRUE bearing at this place. */
   face(bearingDeg: number, at: LatLng, { elevationDeg = 0, rollDeg = 0 } = {}) {
     earth = earthFieldAt(at, Date.now());

@@ -12,16 +12,23 @@ export const bundledPath = (file: string) =>
     ? `atlas/${file}`
     : `${MainBundlePath}/atlas/${file}`;
 
-const read = (file: string, encoding: 'utf8' | 'base64') =>
+const readBase64 = (file: string) =>
   (Platform.OS === 'android' ? readFileAssets : readFile)(
     bundledPath(file),
-    encoding,
+    'base64',
   );
 
+declare function atob(base64: string): string;
+
+// The library decodes text in JavaScript, which stalls the screen for a large
+// park. These files are ASCII, so Hermes's own decoder will do.
+const readJson = async (file: string) =>
+  JSON.parse(atob(await readBase64(file)));
+
 export const atlasFiles: AtlasFiles = {
-  readManifest: async () => JSON.parse(await read('atlas.json', 'utf8')),
-  readPaths: async () => JSON.parse(await read('paths.json', 'utf8')),
+  readManifest: () => readJson('atlas.json'),
+  readPaths: () => readJson('paths.json'),
   // Handing over the bytes spares the web view any access to files.
   tileUrl: async (_atlas, scheme, tile) =>
-    `data:image/png;base64,${await read(`${scheme}/${tile}.png`, 'base64')}`,
+    `data:image/png;base64,${await readBase64(`${scheme}/${tile}.png`)}`,
 };

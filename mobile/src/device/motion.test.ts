@@ -138,10 +138,7 @@ test('Android’s claim is its heading error in radians, or else its calibration
 test('an uncalibrated iPhone goes by its own attitude, and asks for a calibration', async () => {
   const phone = bootPhone('ios');
   const seen = await watch(phone);
-  const { Orientation } = nativeEvents.ios(STILL);
-  phone.send({
-    Orientation: { ...Orientation, accuracy: -1, magneticField: [0, 0, 0] },
-  });
+  phone.send(nativeEvents.ios(STILL, 0));
   expect(offBy(seen.heading, 40)).toBeLessThan(0.01);
   expect(seen.heading.accuracyDeg).toBeGreaterThan(30);
 });

@@ -1,6 +1,8 @@
 import { pointingOf, wrap180 } from '@park-guide/core';
-import { motion } from './motion.web';
-import { simulation } from './simulation.web';
+
+window.matchMedia = () => ({ matches: false });
+const { motion } = require('./motion.web');
+const { simulation } = require('./simulation.web');
 
 const listeners = new Map();
 window.addEventListener = (type, listener) => listeners.set(type, listener);

@@ -1,4 +1,5 @@
 import { compose } from '@park-guide/core/src/heading/rotation';
+import { GRAVITY } from '@park-guide/core/src/heading/testing/idealPhone';
 
 const SENSORS = ['Accelerometer', 'Gyroscope', 'Magnetometer', 'Orientation'];
 const BOOT_MS = Date.UTC(2027, 0, 1);
@@ -54,23 +55,26 @@ export function bootPhone(os, { without = [] } = {}) {
 
 export const vectorEvent = ([x, y, z], accuracy = 3) => ({ x, y, z, accuracy });
 
-/** What each platform sends for readings given in the heading filter's units and frames. */
+/**
+ * What each platform sends for readings given in the heading filter's units and
+ * frames, at a calibration level from 0, none, to 3, high.
+ */
 export const nativeEvents = {
-  android: ({ accel, gyro, mag, attitude: [qw, qx, qy, qz] }) => ({
-    Orientation: { qw, qx, qy, qz, accuracy: 3 },
-    Magnetometer: vectorEvent(mag),
+  android: ({ accel, gyro, mag, attitude: [qw, qx, qy, qz] }, level = 3) => ({
+    Orientation: { qw, qx, qy, qz, accuracy: level },
+    Magnetometer: vectorEvent(mag, level),
     Accelerometer: vectorEvent(accel),
     Gyroscope: vectorEvent(gyro),
   }),
-  ios({ accel, gyro, mag, attitude }) {
+  ios({ accel, gyro, mag, attitude }, level = 3) {
     const [qw, qx, qy, qz] = compose(TO_CORE_MOTION, attitude);
     return {
       Orientation: {
         ...{ qw, qx, qy, qz },
-        acceleration: accel.map(part => -part / 9.80665),
+        acceleration: accel.map(part => -part / GRAVITY),
         rotationRate: gyro,
-        magneticField: mag,
-        accuracy: 2,
+        magneticField: level === 0 ? [0, 0, 0] : mag,
+        accuracy: level - 1,
       },
     };
   },
