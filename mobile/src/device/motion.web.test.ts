@@ -82,7 +82,7 @@ describe('in Safari', () => {
 });
 
 test('a simulated visit takes the place of the compass until it ends', () => {
-  simulation.start({ lat: 60, lng: 25 }, 70);
+  simulation.start({ position: { lat: 60, lng: 25 }, bearingDeg: 70 });
   simulation.look(20);
   expect(seen.onPointing.mock.lastCall[0].bearingDeg).toBe(90);
   expect(listeners.size).toBe(0);
