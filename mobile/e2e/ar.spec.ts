@@ -1,5 +1,6 @@
 import { travel, UNKNOWN_MARKER } from '@park-guide/core';
 import sharp from 'sharp';
+import { phoneWindow } from './support/browser';
 import { frameOf, qrPicture } from './support/camera';
 import { CENTRE, expect, test } from './support/journey';
 import { centreOf, labelOf } from './support/labels';
@@ -30,6 +31,24 @@ test('acceptance 4: AR label placement', async ({ page, api, phone }) => {
     page.getByRole('button', { name: /^Turn left for Fish area/ }),
   ).toBeVisible();
   await expect(label).toBeHidden();
+});
+
+test('with no answer given yet the camera is asked for, and a refusal is explained until it is lifted', async ({
+  page,
+  context,
+  api,
+  phone,
+}) => {
+  await addPost(api, 'Fish area');
+  // With nobody to ask, the browser refuses.
+  await context.clearPermissions();
+  await phone.open('ar');
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await phone.tap('Check settings');
+  await expect(page.getByText(/beside the address bar/)).toBeVisible();
+
+  await context.grantPermissions(phoneWindow.permissions);
+  await expect(labelOf(page, 'Fish area')).toBeVisible();
 });
 
 test('a label rides the horizon, and stays whole on screen', async ({

@@ -78,3 +78,32 @@ test('in airplane mode a map never opened before has its tiles, and the way roun
     map.locator('.leaflet-tile[src]:not(.leaflet-tile-loaded)'),
   ).toHaveCount(0);
 });
+
+test.describe('the sample park', () => {
+  test.use({ sample: true });
+
+  test('opens on the lake, where a cluster comes apart and a pin leads to its post', async ({
+    page,
+    phone,
+  }) => {
+    await phone.moveTo(WEST_SHORE);
+    await phone.open('map');
+    await phone.tap('Map view');
+    const map = mapOf(page);
+    for (const name of ['Windy Hill', 'Floating Stage']) {
+      await expect(map.getByRole('button', { name })).toBeInViewport();
+    }
+
+    const clusters = map.getByRole('button', { name: /places, zoom in$/ });
+    await clusters.first().click();
+    await expect(
+      map.locator('.leaflet-tile-loaded[src*="/16/"]').first(),
+    ).toBeAttached();
+    await map.getByRole('button', { name: 'Green Meadow' }).press('Enter');
+    await expect(
+      page.getByRole('dialog', { name: 'Green Meadow' }),
+    ).toContainText(/\d+ min walk/);
+    await phone.tap('Details');
+    await expect(page).toHaveURL(/post/);
+  });
+});

@@ -16,6 +16,7 @@ test('from a desk: look, walk and hold up a marker, labelled throughout', async 
   phone,
 }) => {
   await context.clearPermissions();
+  await page.setViewportSize({ width: 1280, height: 720 });
   await api.add('posts', FISH_AREA);
   await phone.open('ar');
   await expect(
@@ -29,11 +30,11 @@ test('from a desk: look, walk and hold up a marker, labelled throughout', async 
   await page.keyboard.press('ArrowUp');
   await expect(label).toContainText('48 m');
   await page.keyboard.press('ArrowRight');
-  await expect.poll(() => centreOf(label)).toBeCloseTo(156, -0.5);
+  await expect.poll(() => centreOf(label)).toBeCloseTo(640 - 43, -0.5);
 
-  await page.mouse.move(370, 200);
+  await page.mouse.move(840, 100);
   await page.mouse.down();
-  await page.mouse.move(40, 200, { steps: 10 });
+  await page.mouse.move(460, 100, { steps: 10 });
   await page.mouse.up();
   await expect(
     page.getByRole('button', { name: /^Turn left for Fish area/ }),
@@ -53,6 +54,10 @@ test('from a desk: look, walk and hold up a marker, labelled throughout', async 
   await expect(
     page.getByRole('button', { name: 'Try a simulated visit' }),
   ).toBeVisible();
+  const cameraLeave = await page.evaluate(
+    async () => (await navigator.permissions.query({ name: 'camera' })).state,
+  );
+  expect(cameraLeave).toBe('prompt');
 });
 
 test('far from the park a visit is offered, and ending it brings back the real position', async ({

@@ -3,6 +3,7 @@ import { isInside, travel } from '../geo';
 import {
   boundsInView,
   nearestCovered,
+  overview,
   placeAt,
   viewShowing,
   zoomShowing,
@@ -46,6 +47,32 @@ test('a single point is shown at the deepest zoom', () => {
   expect(viewShowing([{ lat: 60, lng: 25 }], PHONE, MARGINS, ZOOMS).zoom).toBe(
     18,
   );
+});
+
+describe('the opening view', () => {
+  const LAKE = { lat: 60.18, lng: 24.93 };
+  const STATION = travel(LAKE, 180, 4000);
+  const ringRound = middle =>
+    Array.from({ length: 12 }, (_, n) => travel(middle, n * 30, 300));
+  const seenIn = (points, visitor = null) => {
+    const view = overview(points, visitor, some =>
+      viewShowing(some, PHONE, MARGINS, ZOOMS),
+    );
+    return points.filter(point => isInside(point, boundsInView(view, PHONE)));
+  };
+
+  test('leaves out a far point rather than shrink the park', () => {
+    expect(seenIn([STATION, ...ringRound(LAKE)])).toEqual(ringRound(LAKE));
+  });
+
+  test('shows all of a few points, however far apart', () => {
+    expect(seenIn([STATION, LAKE])).toEqual([STATION, LAKE]);
+  });
+
+  test('favours the points near the visitor', () => {
+    const points = [...ringRound(LAKE), ...ringRound(STATION)];
+    expect(seenIn(points, STATION)).toEqual(ringRound(STATION));
+  });
 });
 
 test('a view beyond the map comes back to its edge', () => {

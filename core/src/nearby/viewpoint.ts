@@ -1,4 +1,5 @@
 import { isInside, RAD_PER_DEG, type Bounds, type LatLng } from '../geo';
+import { rankByDistance } from './ranking';
 
 /** The middle of a north-up map, on which the world is 256 × 2^zoom dp wide. */
 export interface Viewpoint extends LatLng {
@@ -85,6 +86,37 @@ export function viewShowing(
     zoom,
   };
   return { ...placeAt(middle, (right - left) / 2, (bottom - top) / 2), zoom };
+}
+
+/** A lake and its shores fill a phone at this zoom. */
+const PARK_ZOOM = 15;
+const ALL_SHOWN_UP_TO = 8;
+const FEWEST_SHOWN = 3;
+
+const median = (values: number[]) =>
+  values.sort((a, b) => a - b)[Math.floor(values.length / 2)];
+
+/**
+ * The view that a map opens on. Where showing every point would shrink the park
+ * to a smudge, it shows those nearest the visitor, or else the thick of them.
+ */
+export function overview(
+  points: readonly LatLng[],
+  visitor: LatLng | null,
+  frame: (points: readonly LatLng[]) => Viewpoint,
+): Viewpoint {
+  const anchor = visitor ?? {
+    lat: median(points.map(point => point.lat)),
+    lng: median(points.map(point => point.lng)),
+  };
+  const { nearestFirst } = rankByDistance([anchor, ...points], anchor);
+  const fewest = points.length > ALL_SHOWN_UP_TO ? FEWEST_SHOWN : points.length;
+  for (let count = points.length; ; count = Math.floor(count * 0.95)) {
+    const view = frame(nearestFirst.slice(0, count + 1));
+    if (view.zoom >= PARK_ZOOM || count <= fewest) {
+      return view;
+    }
+  }
 }
 
 /** The nearest view whose middle and zoom the map covers. */

@@ -8,6 +8,8 @@ export interface MapMark extends LatLng {
   color: string;
   /** A pin's icon, or how many pins a cluster holds. */
   face: MaterialIconsIconName | number;
+  /** The colours of a cluster's pins, which share its rim equally. */
+  rim?: string[];
   selected: boolean;
 }
 
@@ -21,6 +23,7 @@ export type MapColors = Record<
   | 'land'
   | 'outline'
   | 'onPin'
+  | 'onCluster'
   | 'route'
   | 'routeCasing'
   | 'visitor'
@@ -53,6 +56,8 @@ export type FromMapPage = MapEvent | { type: 'needTile'; tile: string };
 export const MARK_SIZES = {
   target: 48,
   pin: 34,
+  cluster: 38,
+  rim: 6,
   selectedPin: 46,
   outline: 2,
   visitor: 20,

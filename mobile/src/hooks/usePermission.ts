@@ -5,6 +5,7 @@ import type {
   PermissionAnswer,
   PermissionName,
 } from '../device/permissions.types';
+import { toast } from '../lib/prompts';
 
 export type PermissionStatus = PermissionAnswer | 'checking' | 'asking';
 
@@ -49,6 +50,14 @@ function request(name: PermissionName): Promise<void> {
   return lastRequest;
 }
 
+/** For a browser, which cannot open its own settings. */
+async function askAgain(name: PermissionName) {
+  await request(name);
+  if (statuses[name] !== 'granted') {
+    toast('The site settings are behind the icon beside the address bar.');
+  }
+}
+
 function follow() {
   const recheck = () => {
     void recheckPermission('camera');
@@ -89,8 +98,7 @@ export function usePermission(name: PermissionName) {
       request: () => request(name),
       asksAtOnce: permissions.asksAtOnce ?? false,
       canOpenSettings: permissions.openSettings !== undefined,
-      /** Asks again where the settings cannot be opened. */
-      openSettings: () => permissions.openSettings?.() ?? request(name),
+      openSettings: () => permissions.openSettings?.() ?? askAgain(name),
     }),
     [name],
   );

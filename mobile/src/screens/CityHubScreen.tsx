@@ -1,23 +1,24 @@
 import type { FacilityKind } from '@park-guide/core';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListNotice, Pill, PillRow, StaleBanner } from '../components/common';
+import { ListNotice, StaleBanner } from '../components/common';
 import { FacilityCard } from '../components/map/FacilityCard';
+import { LayerChip } from '../components/map/LayerChip';
 import { PinMap } from '../components/map/PinMap';
 import { facilityPin, postPin } from '../components/map/pins';
 import { PostCard } from '../components/map/PostCard';
-import { facilityKinds, type Kind } from '../config/kinds';
+import { facilityKinds, type ColouredKind } from '../config/kinds';
 import { usePosition } from '../context/PositionContext';
 import { useWalkTo } from '../hooks/useWalks';
 import { useList } from '../lib/lists';
 import { layout } from '../styles/layout';
-import { space } from '../styles/theme';
+import { accents, space } from '../styles/theme';
 
 type Layer = FacilityKind | 'post';
 
-const layers: Record<Layer, Kind> = {
+const layers: Record<Layer, ColouredKind> = {
   ...facilityKinds,
-  post: { label: 'Posts', icon: 'place' },
+  post: { label: 'Posts', icon: 'place', color: accents.teal },
 };
 
 export function CityHubScreen() {
@@ -45,16 +46,20 @@ export function CityHubScreen() {
   }
   return (
     <View style={layout.fill}>
-      <PillRow label="Show on the map">
+      <View
+        role="group"
+        aria-label="Show on the map"
+        style={[layout.wrap, styles.chips]}
+      >
         {(Object.keys(layers) as Layer[]).map(layer => (
-          <Pill
+          <LayerChip
             key={layer}
             {...layers[layer]}
             on={!hidden[layer]}
             onPress={() => setHidden({ ...hidden, [layer]: !hidden[layer] })}
           />
         ))}
-      </PillRow>
+      </View>
       <StaleBanner list={facilities} />
       <PinMap
         pins={pins}
@@ -74,4 +79,11 @@ export function CityHubScreen() {
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1, marginTop: space.xs } });
+const styles = StyleSheet.create({
+  chips: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingBottom: space.xs,
+  },
+  map: { flex: 1, marginTop: space.xs },
+});

@@ -1,15 +1,13 @@
 import type { MapColors } from '../device/mapDrawing';
 import { palettes, type Scheme } from './theme';
 
-/** For a cluster whose pins differ in colour. */
-export const MIXED_CLUSTER = '#12343A';
-
 /** `land` is the colour into which the tiles fade at the edge of the park. */
 export const mapColors: Record<Scheme, MapColors> = {
   light: {
     land: '#F3F1E6',
     outline: '#FFFFFF',
     onPin: palettes.light.onAccent,
+    onCluster: palettes.light.text,
     route: palettes.light.brandText,
     routeCasing: palettes.light.page,
     visitor: '#1A73E8',
@@ -19,6 +17,7 @@ export const mapColors: Record<Scheme, MapColors> = {
     land: '#1B2024',
     outline: palettes.dark.text,
     onPin: palettes.dark.onAccent,
+    onCluster: palettes.light.text,
     route: palettes.dark.brandText,
     routeCasing: palettes.dark.page,
     visitor: '#4D9BFF',

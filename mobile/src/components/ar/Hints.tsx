@@ -88,7 +88,7 @@ export function AccuracyHint({
       <Hint
         picture={<FigureOfEight />}
         title="Calibrate compass"
-        advice="Wave the phone in a figure of eight, away from metal."
+        advice="Wave the phone in a figure of eight, away from railings and cars."
       />
     );
   }

@@ -18,11 +18,14 @@ interface Props {
   onPress(): void;
 }
 
-/** A trail sign with a post's name over its section and distance, or "+N" for a crowd. */
+/**
+ * A trail sign with a post's name over its section and distance. Where there is no
+ * room for signs, "+N" stands for several posts and the section's icon for one.
+ */
 export function LabelFace({ slot: { kind, sights }, onPress }: Props) {
   const styles = useStyles();
   const { lifted } = useOverCamera();
-  if (kind === 'crowd') {
+  if (sights.length > 1) {
     return (
       <Touch
         label={`+${countOf(sights.length, 'more post')} this way`}
@@ -37,10 +40,22 @@ export function LabelFace({ slot: { kind, sights }, onPress }: Props) {
   }
   const [{ post, metres }] = sights;
   const { icon, color } = sectionKinds[post.section];
+  const spoken = `${post.title}, ${spokenDistance(metres)}`;
+  if (kind === 'crowd') {
+    return (
+      <Touch
+        label={spoken}
+        onPress={onPress}
+        style={[lifted, styles.crowd, { backgroundColor: color }]}
+      >
+        <Icon name={icon} tone="onAccent" />
+      </Touch>
+    );
+  }
   const { fontSize, lineHeight, band, minHeight } = sizeAt(metres);
   return (
     <Touch
-      label={`${post.title}, ${spokenDistance(metres)}`}
+      label={spoken}
       onPress={onPress}
       style={[lifted, styles.sign, { minHeight }]}
     >
@@ -50,7 +65,7 @@ export function LabelFace({ slot: { kind, sights }, onPress }: Props) {
           centred
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={{ fontSize, lineHeight }}
+          style={[styles.name, { fontSize, lineHeight }]}
         >
           {post.title}
         </Txt>
@@ -77,9 +92,9 @@ const useStyles = themed(palette => ({
   title: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: TITLE_PADDING.across,
     paddingVertical: TITLE_PADDING.down,
   },
+  name: { paddingHorizontal: TITLE_PADDING.across },
   band: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -93,6 +108,8 @@ const useStyles = themed(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: TARGET,
+    borderWidth: 2,
+    borderColor: palette.onStage,
     backgroundColor: palette.brand,
   },
 }));

@@ -16,7 +16,7 @@ export function SettingsButton({ canOpenSettings, openSettings }: Settings) {
   return (
     <Button
       icon="settings"
-      label={canOpenSettings ? 'Open settings' : 'Check settings again'}
+      label={canOpenSettings ? 'Open settings' : 'Check settings'}
       onPress={() => openSettings()}
     />
   );

@@ -50,7 +50,7 @@ export function ringSpace(field: Size, textScale: number): RingSpace<Post> {
   return {
     viewWidth: field.width,
     rows: Math.max(1, Math.min(MAX_ROWS, rowsThatFit)),
-    crowdWidth: 56 * textScale,
+    crowdWidth: TARGET * textScale,
     widthOf({ post, metres }) {
       const { least, most } = TITLE_EMS;
       const ems = Math.max(least, Math.min(most, emsOnTwoLines(post.title)));

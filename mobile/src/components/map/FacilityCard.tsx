@@ -6,8 +6,7 @@ import {
 } from '@park-guide/core';
 import { facilityKinds } from '../../config/kinds';
 import { openDirections } from '../../device/links';
-import { Button } from '../common';
-import { HowFar } from './HowFar';
+import { Button, KindDisc } from '../common';
 import { PlaceCard } from './PlaceCard';
 
 const capacityUnits: Record<FacilityKind, string> = {
@@ -30,8 +29,14 @@ export function FacilityCard({ facility, walk, onClose }: Props) {
       ? kind.label
       : `${kind.label} · ${countOf(capacity, capacityUnits[facility.kind])}`;
   return (
-    <PlaceCard name={name} kind={kind} detail={detail} onClose={onClose}>
-      <HowFar place={facility} walk={walk} />
+    <PlaceCard
+      name={name}
+      emblem={<KindDisc {...kind} />}
+      place={facility}
+      walk={walk}
+      detail={detail}
+      onClose={onClose}
+    >
       <Button
         label="Directions"
         icon="directions"

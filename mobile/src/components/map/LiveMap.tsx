@@ -62,7 +62,7 @@ export function LiveMap({
   const viewpoint = useViewpoint({
     covered,
     size,
-    margins: marginsOf(interactive, footHeight),
+    margins: marginsOf(interactive, selected !== undefined, footHeight),
     pins,
     subject: selected ?? centre,
     route,

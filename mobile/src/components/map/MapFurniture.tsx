@@ -8,9 +8,10 @@ import { IconButton, Txt } from '../common';
 /** Room for the buttons, the foot, and a selected pin standing on the top edge. */
 export const marginsOf = (
   hasButtons: boolean,
+  hasSelection: boolean,
   footHeight: number,
 ): MapMargins => ({
-  top: TARGET + space.md,
+  top: hasSelection ? TARGET + space.md : space.lg,
   right: space.lg + (hasButtons ? TARGET + space.sm : 0),
   bottom: space.md + footHeight,
   left: space.lg,
@@ -36,20 +37,20 @@ export function MapButtons({
   const styles = useStyles();
   return (
     <View style={styles.buttons}>
-      <IconButton
-        floating
-        icon="add"
-        label="Zoom in"
-        disabled={zoom >= range.maxZoom}
-        onPress={() => zoomBy(1)}
-      />
-      <IconButton
-        floating
-        icon="remove"
-        label="Zoom out"
-        disabled={zoom <= range.minZoom}
-        onPress={() => zoomBy(-1)}
-      />
+      <View style={styles.zoom}>
+        <IconButton
+          icon="add"
+          label="Zoom in"
+          disabled={zoom >= range.maxZoom}
+          onPress={() => zoomBy(1)}
+        />
+        <IconButton
+          icon="remove"
+          label="Zoom out"
+          disabled={zoom <= range.minZoom}
+          onPress={() => zoomBy(-1)}
+        />
+      </View>
       <IconButton
         floating
         icon={hasVisitor ? 'my-location' : 'center-focus-strong'}
@@ -96,13 +97,18 @@ const useStyles = themed(palette => ({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
+  zoom: {
+    borderRadius: TARGET / 2,
+    backgroundColor: palette.page,
+    boxShadow: `0 0 0 1px ${palette.border}`,
+  },
   following: { backgroundColor: palette.brand, borderColor: palette.brand },
   foot: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
-    maxHeight: '62%',
+    maxHeight: '68%',
     gap: space.xs,
     padding: space.sm,
     pointerEvents: 'box-none',

@@ -1,28 +1,33 @@
-import { useEffect, type PropsWithChildren } from 'react';
+import type { LatLng, Walk } from '@park-guide/core';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import type { ColouredKind } from '../../config/kinds';
 import { layout } from '../../styles/layout';
 import { radius, space } from '../../styles/theme';
 import { themed } from '../../styles/themed';
-import { IconButton, KindDisc, Txt } from '../common';
+import { IconButton, Txt } from '../common';
+import { HowFar } from './HowFar';
 
 interface Props {
   name: string;
-  kind: ColouredKind;
+  emblem: ReactNode;
   detail: string;
+  place: LatLng;
+  walk: Walk | undefined;
   onClose(): void;
 }
 
 /** What rises from the foot of the map when a pin is tapped. The map stays usable behind it. */
 export function PlaceCard({
   name,
-  kind,
+  emblem,
   detail,
+  place,
+  walk,
   onClose,
   children,
 }: PropsWithChildren<Props>) {
@@ -49,14 +54,15 @@ export function PlaceCard({
         contentContainerStyle={styles.body}
       >
         <View style={styles.header}>
-          <KindDisc icon={kind.icon} color={kind.color} />
+          {emblem}
           <View style={layout.fill}>
-            <Txt variant="heading" role="heading">
+            <Txt variant="heading" role="heading" numberOfLines={2}>
               {name}
             </Txt>
             <Txt variant="small" tone="quiet">
               {detail}
             </Txt>
+            <HowFar place={place} walk={walk} />
           </View>
           <IconButton
             icon="close"
@@ -83,5 +89,5 @@ const useStyles = themed(palette => ({
   },
   body: { gap: 12, padding: 12 },
   header: { flexDirection: 'row', gap: 12 },
-  close: { margin: -space.xs },
+  close: { margin: -space.sm },
 }));

@@ -2,11 +2,12 @@ import type { Post, Walk } from '@park-guide/core';
 import { StyleSheet, View } from 'react-native';
 import { sectionKinds } from '../../config/kinds';
 import { openDirections } from '../../device/links';
+import { useMediaIndex } from '../../lib/media';
 import { useGo } from '../../navigation/useGo';
 import { layout } from '../../styles/layout';
 import { Button, IconButton } from '../common';
-import { HowFar } from './HowFar';
 import { PlaceCard } from './PlaceCard';
+import { PostThumbnail } from './PostThumbnail';
 
 interface Props {
   post: Post;
@@ -16,15 +17,16 @@ interface Props {
 
 export function PostCard({ post, walk, onClose }: Props) {
   const go = useGo();
-  const kind = sectionKinds[post.section];
+  const cover = useMediaIndex().coverOf(post);
   return (
     <PlaceCard
       name={post.title}
-      kind={kind}
-      detail={kind.label}
+      emblem={<PostThumbnail post={post} cover={cover} />}
+      place={post}
+      walk={walk}
+      detail={sectionKinds[post.section].label}
       onClose={onClose}
     >
-      <HowFar place={post} walk={walk} />
       <View style={layout.wrap}>
         <Button
           label="Details"

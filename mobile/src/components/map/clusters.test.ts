@@ -1,6 +1,5 @@
 import { distanceM, placeAt, travel } from '@park-guide/core';
 import fc from 'fast-check';
-import { MIXED_CLUSTER } from '../../styles/mapColors';
 import { CENTRE, testPark } from '../../testing/fakeApi/fixtures';
 import { clusterPins } from './clusters';
 
@@ -43,10 +42,11 @@ test('pins on one spot fan out at the deepest zoom, a thumb apart', () => {
   expect(Math.min(...gapsM)).toBeGreaterThan(thumbM);
 });
 
-test('a cluster keeps the colour that its pins share', () => {
+test("a cluster's rim has each colour of its pins once", () => {
   const pair = [pinAt(CENTRE, 1), pinAt(CENTRE, 2)];
-  expect(marksOf(pair, 15)[0].color).toBe('green');
-  expect(marksOf([...pair, pinAt(CENTRE, 3, 'blue')], 15)[0].color).toBe(
-    MIXED_CLUSTER,
-  );
+  expect(marksOf(pair, 15)[0].rim).toEqual(['green']);
+  expect(marksOf([...pair, pinAt(CENTRE, 3, 'blue')], 15)[0].rim).toEqual([
+    'blue',
+    'green',
+  ]);
 });

@@ -6,8 +6,7 @@ import {
   type ZoomRange,
 } from '@park-guide/core';
 import Supercluster from 'supercluster';
-import type { MapMark } from '../../device/mapDrawing';
-import { MIXED_CLUSTER } from '../../styles/mapColors';
+import { MARK_SIZES, type MapMark } from '../../device/mapDrawing';
 import { TARGET } from '../../styles/theme';
 import type { IconName } from '../common';
 
@@ -56,14 +55,14 @@ export function clusterPins(
   pins: readonly Pin[],
   { minZoom, maxZoom }: ZoomRange,
 ) {
-  const index = new Supercluster<{ pin: Pin }, { color: string }>({
+  const index = new Supercluster<{ pin: Pin }, { colors: string[] }>({
     minZoom,
     maxZoom: maxZoom + 1,
     extent: 256,
-    radius: TARGET,
-    map: ({ pin }) => ({ color: pin.color }),
-    reduce(cluster, { color }) {
-      cluster.color = cluster.color === color ? color : MIXED_CLUSTER;
+    radius: MARK_SIZES.cluster,
+    map: ({ pin }) => ({ colors: [pin.color] }),
+    reduce(cluster, { colors }) {
+      cluster.colors = [...new Set([...cluster.colors, ...colors])].sort();
     },
   }).load(
     pins.map(pin => ({
@@ -81,7 +80,7 @@ export function clusterPins(
         if (!('cluster' in properties)) {
           return [markOf(properties.pin)];
         }
-        const { cluster_id: id, point_count: count, color } = properties;
+        const { cluster_id: id, point_count: count, colors } = properties;
         const [lng, lat] = geometry.coordinates;
         if (deepest) {
           const covered = index
@@ -101,7 +100,8 @@ export function clusterPins(
             lat,
             lng,
             label,
-            color,
+            color: colors[0],
+            rim: colors,
             face: count,
             selected: false,
             opensAt,

@@ -3,6 +3,7 @@ import {
   isInside,
   isSameView,
   nearestCovered,
+  overview,
   viewShowing,
   type Bounds,
   type LatLng,
@@ -30,7 +31,7 @@ interface Framing {
   visitor: LatLng | null;
 }
 
-function overviewOf({ pins, covered: { bounds } }: Framing) {
+function contentsOf({ pins, covered: { bounds } }: Framing) {
   const inPark = pins.filter(pin => isInside(pin, bounds));
   const corners = [
     { lat: bounds.south, lng: bounds.west },
@@ -50,9 +51,11 @@ export function useViewpoint(framing: Framing) {
       ...covered,
       maxZoom: Math.min(closest, covered.maxZoom),
     });
+  const whole = () => overview(contentsOf(framing), visitor, frame);
+  const opening = () => (focus ? frame(focus) : whole());
 
   const surface = useRef<MapSurfaceHandle>(null);
-  const [view, setView] = useState(() => frame(focus ?? overviewOf(framing)));
+  const [view, setView] = useState(opening);
   const [mode, setMode] = useState<'framed' | 'free' | 'following'>('framed');
   const reducedMotion = useReducedMotion();
   const zoom = Math.round(view.zoom);
@@ -65,7 +68,7 @@ export function useViewpoint(framing: Framing) {
   const reveal = useEffectEvent(() => {
     const clear = boundsInView(view, size, margins);
     if (mode === 'framed') {
-      moveTo(frame(focus ?? overviewOf(framing)), false);
+      moveTo(opening(), false);
     } else if (focus?.some(point => !isInside(point, clear))) {
       setMode('free');
       moveTo(frame(focus, zoom));
@@ -77,12 +80,14 @@ export function useViewpoint(framing: Framing) {
     setMostPins(pins.length);
   }
   const hasRoute = route.length > 0;
+  const hasVisitor = visitor !== null;
   useEffect(() => {
     reveal();
   }, [
     subject?.lat,
     subject?.lng,
     hasRoute,
+    hasVisitor,
     mostPins,
     size.width,
     size.height,
@@ -117,7 +122,7 @@ export function useViewpoint(framing: Framing) {
               { ...visitor, zoom: Math.max(zoom, STREET_ZOOM) },
               covered,
             )
-          : frame(overviewOf(framing)),
+          : whole(),
       );
     },
     /** The surface has come to rest. Off the tiles, with no pin in sight, it springs back. */

@@ -32,15 +32,13 @@ function describe({ fix, quality }: Position): {
   return { icon: 'my-location', text: 'Distances from where you are' };
 }
 
-function turnOn({ status, request, canOpenSettings, openSettings }: Position) {
+function turnOn({ status, request, openSettings }: Position) {
   if (status === 'denied') {
     void request();
   } else if (status === 'off') {
     toast("Switch on Location in this device's settings.");
-  } else if (canOpenSettings) {
-    void openSettings();
   } else {
-    toast("Allow location for this site in the browser's settings.");
+    void openSettings();
   }
 }
 

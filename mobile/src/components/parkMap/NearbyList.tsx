@@ -58,7 +58,7 @@ export function NearbyList({
           testID="nearby-list"
           list={posts}
           rows={rows}
-          windowSize={5}
+          windowSize={7}
           {...scrollHandlers}
           renderRow={post => (
             <NearbyRow

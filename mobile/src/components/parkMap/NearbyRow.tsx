@@ -6,15 +6,15 @@ import {
   type Walk,
 } from '@park-guide/core';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { sectionKinds } from '../../config/kinds';
 import { usePosition } from '../../context/PositionContext';
 import { useGo } from '../../navigation/useGo';
-import { radius, space, TARGET } from '../../styles/theme';
+import { space, TARGET } from '../../styles/theme';
 import { themed } from '../../styles/themed';
-import { Card, Icon, IconButton, KindDisc, Touch, Txt } from '../common';
-import { Picture } from '../gallery/Picture';
+import { Card, IconButton, KindDisc, Touch, Txt } from '../common';
 import { HowFar, walkText } from '../map/HowFar';
+import { PostThumbnail } from '../map/PostThumbnail';
 
 interface Props {
   post: Post;
@@ -23,9 +23,6 @@ interface Props {
   selected: boolean;
   onActions(post: Post): void;
 }
-
-// In text-size dp. Below it the words need the thumbnail's room.
-const THUMBNAIL_FROM_WIDTH = 260;
 
 export const NearbyRow = memo(function Row({
   post,
@@ -37,7 +34,6 @@ export const NearbyRow = memo(function Row({
   const styles = useStyles();
   const go = useGo();
   const { fix } = usePosition();
-  const { width, fontScale } = useWindowDimensions();
   const kind = sectionKinds[post.section];
   const spoken = [
     post.title,
@@ -55,15 +51,7 @@ export const NearbyRow = memo(function Row({
         onPress={() => go('PostDetail', { id: post.id })}
         style={styles.main}
       >
-        {width / fontScale >= THUMBNAIL_FROM_WIDTH && (
-          <View style={[styles.thumbnail, { backgroundColor: kind.color }]}>
-            {cover ? (
-              <Picture media={cover} size="thumb" style={styles.picture} />
-            ) : (
-              <Icon name={kind.icon} size={28} tone="onAccent" />
-            )}
-          </View>
-        )}
+        <PostThumbnail post={post} cover={cover} />
         <View style={styles.words}>
           <Txt variant="strong">{post.title}</Txt>
           <View style={styles.section}>
@@ -100,15 +88,6 @@ const useStyles = themed(palette => ({
     padding: 10,
     paddingRight: 0,
   },
-  thumbnail: {
-    width: '24%',
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.field,
-    overflow: 'hidden',
-  },
-  picture: { width: '100%', height: '100%' },
   words: { flex: 1, gap: 2 },
   section: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   ways: { height: 'auto', minHeight: TARGET },

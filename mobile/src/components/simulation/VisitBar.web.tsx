@@ -5,7 +5,6 @@ import {
   useIsSimulated,
   useVisit,
 } from '../../device/simulation.web';
-import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
 import { themed } from '../../styles/themed';
 import { StageButton } from '../ar/Dock';
@@ -23,7 +22,7 @@ export function VisitBar() {
   }
   return (
     <View role="region" aria-label="Simulated visit" style={styles.bar}>
-      <View style={layout.fill}>
+      <View style={styles.words}>
         <Txt variant="button" tone="brand">
           Simulated visit
         </Txt>
@@ -61,6 +60,7 @@ export function VisitBar() {
 }
 
 const useStyles = themed(palette => ({
+  words: { flex: 1, paddingVertical: space.xs },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

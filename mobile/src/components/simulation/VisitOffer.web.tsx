@@ -5,7 +5,7 @@ import { usePark } from '../../lib/park';
 import { layout } from '../../styles/layout';
 import { accents, radius } from '../../styles/theme';
 import { themed } from '../../styles/themed';
-import { Icon, KindDisc, Touch, Txt } from '../common';
+import { KindDisc, Touch, Txt } from '../common';
 import { openingView } from './openingView';
 
 export function VisitOffer() {
@@ -21,12 +21,11 @@ export function VisitOffer() {
       onPress={() => simulation.start(openingView(park.centre, posts.rows))}
       style={styles.offer}
     >
-      <KindDisc icon="directions-walk" color={accents.teal} />
+      <KindDisc icon="play-arrow" color={accents.teal} />
       <View style={layout.fill}>
         <Txt variant="button">Try a simulated visit</Txt>
         <Txt variant="small">Walk round {park.name}</Txt>
       </View>
-      <Icon name="chevron-right" tone="brandText" />
     </Touch>
   );
 }

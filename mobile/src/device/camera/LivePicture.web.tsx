@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { permissions } from '../permissions.web';
 import { FILL, type PictureProps } from './picture.web';
 
 const REAR_CAMERA = {
@@ -18,6 +19,10 @@ export function LivePicture({ onReady, onError }: PictureProps) {
   useEffect(() => {
     let wanted = true;
     const opening = (async () => {
+      // As a simulated visit ends, this is mounted for a moment with no leave to film.
+      if ((await permissions.check('camera')) !== 'granted') {
+        return;
+      }
       const stream = await navigator.mediaDevices.getUserMedia(REAR_CAMERA);
       const [track] = stream.getVideoTracks();
       if (wanted && video.current) {

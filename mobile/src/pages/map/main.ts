@@ -41,7 +41,8 @@ function start({
     zoomControl: false,
     attributionControl: false,
     zoomAnimation: animated,
-    fadeAnimation: animated,
+    // The fade runs on the wall clock; if that is set back, the tiles stay unseen.
+    fadeAnimation: false,
     inertia: animated,
   });
   map.on('click', () => send({ type: 'press' }));

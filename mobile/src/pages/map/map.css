@@ -57,9 +57,20 @@
   font: 18px / 1 'Material Icons';
 }
 
+.mark[data-count]::before {
+  --side: var(--cluster-size);
+  background:
+    radial-gradient(
+      closest-side,
+      var(--onPin) calc(100% - var(--rim-size)),
+      transparent calc(100% - var(--rim-size) + 0.75px)
+    ),
+    conic-gradient(var(--rim));
+}
+
 .mark[data-count]::after {
   content: attr(data-count);
-  color: var(--onPin);
+  color: var(--onCluster);
   font: 700 13px / 1 system-ui, sans-serif;
 }
 

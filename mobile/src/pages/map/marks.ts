@@ -7,12 +7,19 @@ import {
 } from 'leaflet';
 import { MARK_SIZES, type MapMark } from '../../device/mapDrawing';
 
-function paint(button: HTMLElement, { label, color, face, selected }: MapMark) {
+function paint(
+  button: HTMLElement,
+  { label, color, face, rim = [], selected }: MapMark,
+) {
   button.setAttribute('aria-label', label);
   button.title = label;
   button.style.setProperty('--fill', color);
   if (typeof face === 'number') {
     button.dataset.count = String(face);
+    const arcs = rim.map(
+      (arc, n) => `${arc} ${n / rim.length}turn ${(n + 1) / rim.length}turn`,
+    );
+    button.style.setProperty('--rim', arcs.join());
   } else {
     // The font's ligatures turn an icon's name into its picture.
     button.dataset.icon = face.replace(/-/g, '_');
