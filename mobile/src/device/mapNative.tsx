@@ -127,7 +127,7 @@ export function NativeMap({
       {marks.map(mark => (
         <NativeMark
           // Android keeps a picture of each marker, so a new look takes a new marker.
-          key={[mark.id, mark.face, mark.color, mark.selected].join()}
+          key={[mark.id, mark.face, mark.color, mark.rim, mark.selected].join()}
           mark={mark}
           colors={colors}
           onPress={() => onEvent({ type: 'markPress', id: mark.id })}

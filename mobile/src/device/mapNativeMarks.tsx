@@ -1,6 +1,6 @@
 import type { LatLng } from '@park-guide/core';
 import { useEffect, useState } from 'react';
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Circle, Marker, type LatLng as Coordinate } from 'react-native-maps';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../components/common/Icon';
@@ -14,6 +14,7 @@ import {
   type MapDrawing,
   type MapMark,
 } from './mapDrawing';
+import { NativeCluster } from './mapNativeCluster';
 
 export const toCoordinate = ({ lat, lng }: LatLng) => ({
   latitude: lat,
@@ -67,20 +68,15 @@ export function NativeMark({ mark, colors, onPress }: MarkProps) {
         collapsable={false}
         style={selected ? styles.raised : styles.target}
       >
-        <View style={[styles.pin, selected && styles.drop, paint]}>
-          <View style={selected && styles.upright}>
-            {typeof face === 'number' ? (
-              <Text
-                allowFontScaling={false}
-                style={[styles.count, { color: colors.onPin }]}
-              >
-                {face}
-              </Text>
-            ) : (
+        {typeof face === 'number' ? (
+          <NativeCluster count={face} rim={mark.rim} colors={colors} />
+        ) : (
+          <View style={[styles.pin, selected && styles.drop, paint]}>
+            <View style={selected && styles.upright}>
               <Icon name={face} size={selected ? 24 : 18} tone="onAccent" />
-            )}
+            </View>
           </View>
-        </View>
+        )}
       </View>
     </Marker>
   );
@@ -159,7 +155,6 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '45deg' }],
   },
   upright: { transform: [{ rotate: '-45deg' }] },
-  count: { fontSize: 13, fontWeight: '700' },
   facing: square(facing),
   visitor: disc(MARK_SIZES.visitor),
 });
