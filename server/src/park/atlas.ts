@@ -11,7 +11,7 @@ import { readTileSet } from './tiles/tileSet';
 export type OnProgress = (line: string) => void;
 
 /** Raise this when raster/ draws differently, so that built atlases are redone. */
-const STYLE_REVISION = 3;
+const STYLE_REVISION = 4;
 
 const entriesOf = (dir: string) =>
   existsSync(dir) ? readdirSync(dir).sort() : [];

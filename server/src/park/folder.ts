@@ -68,7 +68,9 @@ export async function readJsonFile<T>(file: string, schema: z.ZodType<T>) {
     );
     return readInput(schema, JSON.parse(text));
   } catch (cause) {
-    const fault = FAULTS[codeOf(cause) ?? ''] ?? (cause as Error).message;
+    const fault =
+      FAULTS[codeOf(cause) ?? ''] ??
+      (cause as Error).message.replace(/\s+/g, ' ');
     throw new Error(`${file}: ${fault}`, { cause });
   }
 }

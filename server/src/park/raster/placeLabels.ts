@@ -11,21 +11,20 @@ const WIDEST_LINE_EM = 8.5;
 /** The same name is not written twice within this distance. */
 const REPEAT_DP = 280;
 
-/** In order of precedence. A name shows once its feature is `fromDp` across. */
+/** A name shows once its feature is `fromDp` across. A lower `rank` is placed first. */
 const RULES: Record<
   NameKind,
-  { fontDp: number; fromDp: number; growDp?: number }
+  { rank: number; fontDp: number; fromDp: number; growDp?: number }
 > = {
-  water: { fontDp: 12, fromDp: 32, growDp: 7 },
-  park: { fontDp: 11, fromDp: 44, growDp: 4 },
-  landmark: { fontDp: 11, fromDp: 14, growDp: 3 },
-  river: { fontDp: 12, fromDp: 0 },
-  road: { fontDp: 11, fromDp: 0 },
-  district: { fontDp: 13, fromDp: 0 },
-  square: { fontDp: 10.5, fromDp: 40 },
-  street: { fontDp: 10.5, fromDp: 0 },
+  water: { rank: 1, fontDp: 12, fromDp: 36, growDp: 6 },
+  park: { rank: 2, fontDp: 11, fromDp: 40, growDp: 4 },
+  landmark: { rank: 2, fontDp: 11, fromDp: 15, growDp: 3 },
+  river: { rank: 3, fontDp: 12, fromDp: 1 },
+  road: { rank: 3, fontDp: 11, fromDp: 1 },
+  district: { rank: 4, fontDp: 13, fromDp: 1 },
+  square: { rank: 5, fontDp: 10.5, fromDp: 40 },
+  street: { rank: 6, fontDp: 10.5, fromDp: 1 },
 };
-const PRECEDENCE = Object.keys(RULES);
 /** Closer in than this, streets are named; further out, districts. */
 const STREET_SCALE_M_PER_DP = 2;
 /** Further out than this, a name beside a building would seem to be its neighbour's. */
@@ -120,10 +119,15 @@ export function placeLabels(
         x > frame.left && x < frame.right && y > frame.top && y < frame.bottom,
     ) && !placed.some(other => clash(label, other));
 
+  // Close in, a park has room to move its name aside, and a building has not.
+  const rankOf = ({ kind }: NameSpot) =>
+    kind === 'landmark' && metresPerDp < STREET_SCALE_M_PER_DP
+      ? 1.5
+      : RULES[kind].rank;
+  // Within a rank, what shows from furthest out keeps its place closer in.
+  const prominence = ({ kind, sizeM }: NameSpot) => sizeM / RULES[kind].fromDp;
   const ranked = spots.toSorted(
-    (a, b) =>
-      PRECEDENCE.indexOf(a.kind) - PRECEDENCE.indexOf(b.kind) ||
-      b.sizeM - a.sizeM,
+    (a, b) => rankOf(a) - rankOf(b) || prominence(b) - prominence(a),
   );
   for (const spot of ranked) {
     const label = optionsFor(spot, metresPerDp, measure).find(fits);

@@ -13,7 +13,7 @@ export const BLEED_DP = 16;
 /** The most tiles at the deepest zoom, which bounds the size of any park's atlas. */
 const TILE_BUDGET = 600;
 const DEEPEST_ZOOM = 19;
-const PHONE_WIDTH_DP = 420;
+const PHONE_WIDTH_DP = 400;
 
 export interface Tile {
   z: number;
@@ -71,7 +71,7 @@ export function tilesOver(bounds: Bounds, fromZoom: number, toZoom = fromZoom) {
   return tiles;
 }
 
-/** From the zoom at which a phone shows the park's whole width to the deepest within the budget. */
+/** From the zoom at which the map is about a phone's width to the deepest within the budget. */
 export function zoomsFor(bounds: Bounds) {
   let maxZoom = 0;
   while (
@@ -81,6 +81,6 @@ export function zoomsFor(bounds: Bounds) {
     maxZoom++;
   }
   const { left, right } = frameOf(bounds, 0);
-  const fitting = Math.floor(Math.log2(PHONE_WIDTH_DP / (right - left)));
+  const fitting = Math.round(Math.log2(PHONE_WIDTH_DP / (right - left)));
   return { minZoom: Math.min(fitting, maxZoom - 3), maxZoom };
 }
