@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { mkdir, open } from 'node:fs/promises';
+import { existsSync, openSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Config } from '../config';
 import { hasDatabase, onDemand } from '../db/open';
@@ -63,13 +63,13 @@ async function copyFiles(config: Config, add: AddEntry) {
       throw lostFiles(config, dump.tables, new Set(lost));
     }
     for (const name of wanted) {
-      const file = await open(path.join(config.mediaDir, name)).catch(
-        unlessGone,
-      );
-      if (file) {
-        await add(name, file).finally(() => file.close());
+      try {
+        add(name, openSync(path.join(config.mediaDir, name), 'r'));
+        copied.add(name);
+      } catch (error) {
+        await unlessGone(error);
+        missing.add(name);
       }
-      (file ? copied : missing).add(name);
     }
     if (wanted.every(name => copied.has(name))) {
       return dump;
@@ -89,9 +89,9 @@ export async function backUp(config: Config, file: string): Promise<Tables> {
       release: readManifest().version,
       createdAt: new Date().toISOString(),
     };
-    await add(MANIFEST, asJson(manifest));
+    add(MANIFEST, asJson(manifest));
     const dump = await copyFiles(config, add);
-    await add(DATABASE, asJson(dump));
+    add(DATABASE, asJson(dump));
     return dump.tables;
   });
 }

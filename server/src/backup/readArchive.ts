@@ -1,11 +1,10 @@
-import { createHash } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
+import { existsSync, openSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { MB } from '@park-guide/core';
 import { extract } from 'tar';
 import { isFileName } from '../media/names';
+import { checksumOf, chunksOf } from './checksum';
 import {
   CHECKSUMS,
   DATABASE,
@@ -46,12 +45,6 @@ function unpack(file: string, dir: string) {
   }
 }
 
-async function checksumOf(file: string) {
-  const hash = createHash('sha256');
-  await pipeline(createReadStream(file, { highWaterMark: MB / 4 }), hash);
-  return hash.digest('hex');
-}
-
 /** Unpacks a backup into `dir`, and checks every byte that a restore will use. */
 export async function readArchive(file: string, dir: string) {
   const has = (name: string) => existsSync(path.join(dir, name));
@@ -74,20 +67,19 @@ export async function readArchive(file: string, dir: string) {
   }
 
   const listed = new Set((await text(CHECKSUMS)).split('\n'));
-  async function check(name: string) {
-    const sum = has(name) && (await checksumOf(path.join(dir, name)));
+  function check(name: string) {
+    const sum =
+      has(name) && checksumOf(chunksOf(openSync(path.join(dir, name), 'r')));
     if (!listed.has(`${sum}  ${name}`)) {
       throw new Error(
         `${file} is cut short or damaged: ${name} ${sum ? 'fails its checksum' : 'is missing'}.`,
       );
     }
   }
-  await check(MANIFEST);
-  await check(DATABASE);
+  check(MANIFEST);
+  check(DATABASE);
   const dump = dumpSchema.parse(JSON.parse(await text(DATABASE)));
   const files = filesOf(dump.tables);
-  for (const name of files) {
-    await check(name);
-  }
+  files.forEach(check);
   return { manifest: manifestSchema.parse(manifest), dump, files };
 }

@@ -46,10 +46,10 @@ async function rewritten(change) {
   );
   change({ manifest, dump, entries });
   await writeArchive(scratch('changed.tar'), async add => {
-    await add(MANIFEST, Buffer.from(JSON.stringify(manifest)));
-    await add(DATABASE, Buffer.from(JSON.stringify(dump)));
+    add(MANIFEST, Buffer.from(JSON.stringify(manifest)));
+    add(DATABASE, Buffer.from(JSON.stringify(dump)));
     for (const entry of Object.entries(entries)) {
-      await add(...entry);
+      add(...entry);
     }
   });
   return scratch('changed.tar');

@@ -35,7 +35,6 @@ export async function restore(
 
   const restored = await withStaging(store, async staging => {
     const { manifest, dump, files } = await readArchive(file, staging.dir);
-    // Done ahead, so that a running server does not wait for the disk.
     await flush(staging.dir, files);
 
     await store.db.transaction('owner', async sql => {

@@ -1,18 +1,15 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { open, rename, rm, type FileHandle } from 'node:fs/promises';
+import { randomBytes } from 'node:crypto';
+import * as fs from 'node:fs';
 import path from 'node:path';
-import { MB } from '@park-guide/core';
 import { Header } from 'tar';
 import { flush } from '../files';
+import { checksumOf, chunksOf } from './checksum';
 import { CHECKSUMS, DATABASE, FOLDER } from './format';
 
 const BLOCK = 512;
 
-/** Takes an open file, which stays whole even if the server deletes it meanwhile. */
-export type AddEntry = (
-  name: string,
-  content: Buffer | FileHandle,
-) => Promise<void>;
+/** Takes bytes or a descriptor. An open file stays whole even if the server deletes it. */
+export type AddEntry = (name: string, content: Buffer | number) => void;
 
 function headerOf(name: string, size: number) {
   const block = Buffer.alloc(BLOCK);
@@ -32,36 +29,29 @@ export async function writeArchive<T>(
   fill: (add: AddEntry) => Promise<T>,
 ): Promise<T> {
   const partial = `${file}.${randomBytes(4).toString('hex')}.partial`;
-  const archive = await open(partial, 'ax', 0o600);
+  const archive = fs.openSync(partial, 'ax', 0o600);
+  const write = (bytes: Buffer) => fs.appendFileSync(archive, bytes);
   let checksums = '';
 
-  const add: AddEntry = async (name, content) => {
+  const add: AddEntry = (name, content) => {
     const [size, chunks] = Buffer.isBuffer(content)
       ? [content.length, [content]]
-      : [
-          (await content.stat()).size,
-          content.createReadStream({ highWaterMark: MB / 4 }),
-        ];
-    const hash = createHash('sha256');
-    await archive.appendFile(headerOf(name, size));
-    for await (const chunk of chunks) {
-      hash.update(chunk);
-      await archive.appendFile(chunk);
-    }
-    await archive.appendFile(Buffer.alloc((BLOCK - (size % BLOCK)) % BLOCK));
-    checksums += `${hash.digest('hex')}  ${name}\n`;
+      : [fs.fstatSync(content).size, chunksOf(content)];
+    write(headerOf(name, size));
+    checksums += `${checksumOf(chunks, write)}  ${name}\n`;
+    write(Buffer.alloc((BLOCK - (size % BLOCK)) % BLOCK));
   };
 
   try {
     const result = await fill(add);
-    await add(CHECKSUMS, Buffer.from(checksums));
-    await archive.appendFile(Buffer.alloc(2 * BLOCK));
-    await archive.sync();
-    await rename(partial, file);
+    add(CHECKSUMS, Buffer.from(checksums));
+    write(Buffer.alloc(2 * BLOCK));
+    fs.fsyncSync(archive);
+    fs.renameSync(partial, file);
     await flush(path.dirname(file));
     return result;
   } finally {
-    await archive.close();
-    await rm(partial, { force: true });
+    fs.closeSync(archive);
+    fs.rmSync(partial, { force: true });
   }
 }

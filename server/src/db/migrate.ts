@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { codeOf } from '../errors';
 import { packageRoot } from '../paths';
 import type { Database, Sql } from './database';
 
@@ -7,6 +8,8 @@ export const MIGRATIONS_DIR = path.join(
   packageRoot,
   'server/src/db/migrations',
 );
+
+const NOT_PERMITTED = '42501';
 
 /** Makes servers that start together take turns, until the transaction ends. */
 export const lockSetUp = (sql: Sql) =>
@@ -33,7 +36,13 @@ export async function applyMigrations(
   await sql(`CREATE TABLE IF NOT EXISTS schema_migrations (
     name text PRIMARY KEY,
     applied_at timestamptz NOT NULL DEFAULT now()
-  )`);
+  )`).catch(error => {
+    throw codeOf(error) === NOT_PERMITTED
+      ? new Error(
+          `The user in DATABASE_URL must own the database: ${error.message}`,
+        )
+      : error;
+  });
   const rows = await sql<{ name: string }>(
     'SELECT name FROM schema_migrations',
   );

@@ -158,3 +158,19 @@ describeOnPostgres('when PostgreSQL restarts under load', () => {
     expect(server.printed.stderr).not.toContain(new URL(cluster.url).password);
   });
 });
+
+describeOnPostgres('a wrong DATABASE_URL', () => {
+  const site = sitePerTest();
+
+  test.each([
+    [{ pathname: 'postgres' }, 'must own the database'],
+    [{ pathname: 'typo' }, '"typo" does not exist'],
+    [{ password: 'mistyped' }, 'password authentication failed'],
+  ])('with %j is explained, without its password', async (change, reason) => {
+    const url = Object.assign(new URL(site.env.DATABASE_URL), change);
+    site.env.DATABASE_URL = url.href;
+    const { code, stderr } = await site.cli(['user', 'list']);
+    expect([code, stderr]).toEqual([1, expect.stringContaining(reason)]);
+    expect(stderr).not.toContain(url.password);
+  });
+});

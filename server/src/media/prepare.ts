@@ -6,6 +6,7 @@ import {
   type MediaKind,
 } from '@park-guide/core';
 import { fileTypeFromFile } from 'file-type';
+import { flush } from '../files';
 import { prepareImage } from './image';
 import { prepareModel } from './model';
 import { damaged, isParserError, tooLarge, unusable } from './prepared';
@@ -54,7 +55,9 @@ export async function prepareMedia(
         `must be at most ${MAX_MEDIA_BYTES[kind] / MB} MB for ${noun}`,
       );
     }
-    return { kind, ...(await prepare(file, dir)) };
+    const prepared = await prepare(file, dir);
+    await flush(dir, [prepared.name, prepared.thumbName]);
+    return { kind, ...prepared };
   } catch (error) {
     throw isParserError(error)
       ? Object.assign(damaged(), { cause: error })

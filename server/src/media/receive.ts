@@ -9,6 +9,7 @@ import multer from 'multer';
 import { codeOf, Refusal } from '../errors';
 import { checkRoom } from './diskSpace';
 import { isParserError, tooLarge } from './prepared';
+import { releaseSpent } from './memory';
 
 const { image, video, model } = MAX_MEDIA_BYTES;
 const LIMITS = {
@@ -52,7 +53,10 @@ function explainForm(error: Error): never {
 const storageAt = (file: string, hash: Hash): multer.StorageEngine => ({
   _handleFile(_req, { stream }, done) {
     pipeline(stream, createWriteStream(file), error => done(error, {}));
-    stream.on('data', (chunk: Buffer) => hash.update(chunk));
+    stream.on('data', (chunk: Buffer) => {
+      hash.update(chunk);
+      releaseSpent(chunk.length);
+    });
   },
   // The file goes with its staging folder.
   _removeFile: (_req, _file, done) => done(null),

@@ -25,7 +25,7 @@ export interface MediaStore {
 export interface Staging {
   /** A scratch folder on the media folder's disk. */
   dir: string;
-  /** Moves files from `dir` to the media folder. Call it before their rows commit. */
+  /** Moves flushed files from `dir` to the media folder. Call it before their rows commit. */
   place(names: string[]): Promise<void>;
 }
 
@@ -44,7 +44,6 @@ async function place(dir: string, mediaDir: string, names: string[]) {
   // A restore may find its files there already, and must not take them if it fails.
   const added = names.filter(name => !existsSync(path.join(mediaDir, name)));
   await appendFile(path.join(dir, JOURNAL), `${added.join('\n')}\n`);
-  await flush(dir, names);
   for (const name of names) {
     await rename(path.join(dir, name), path.join(mediaDir, name));
   }

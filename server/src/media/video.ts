@@ -1,3 +1,4 @@
+import { writeSync } from 'node:fs';
 import { open, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_VIDEO_SEC, MB } from '@park-guide/core';
@@ -19,6 +20,7 @@ import { checkBoxesWhole } from './boxes';
 import { drawThumb } from './drawnThumb';
 import { newName } from './names';
 import { tooLarge, unusable, type Prepared } from './prepared';
+import { releaseSpent, withoutHeapGrowth } from './memory';
 
 const EXPORT_AGAIN = 'Export it as MP4 with H.264 (8-bit, 4:2:0) and AAC';
 
@@ -50,14 +52,14 @@ async function chooseTracks(input: Input) {
 }
 
 // mediabunny's own file target overlooks the short write that fills a disk.
+// Writing at once keeps chunks from queueing up in memory.
 const writerTo = (handle: FileHandle) =>
   new WritableStream<StreamTargetChunk>({
-    async write({ data, position }) {
+    write({ data, position }) {
       for (let done = 0; done < data.length;) {
-        done += (
-          await handle.write(data, done, data.length - done, position + done)
-        ).bytesWritten;
+        done += writeSync(handle.fd, data, done, undefined, position + done);
       }
+      releaseSpent(data.length);
     },
   });
 
@@ -72,10 +74,7 @@ async function repack(input: Input, tracks: InputTrack[], file: string) {
       input,
       output: new Output({
         format: new Mp4OutputFormat({ fastStart: 'reserve' }),
-        target: new StreamTarget(writerTo(handle), {
-          chunked: true,
-          chunkSize: MB / 4,
-        }),
+        target: new StreamTarget(writerTo(handle)),
       }),
       video: keepChosen,
       audio: keepChosen,
@@ -115,7 +114,7 @@ export async function prepareVideo(
       throw tooLarge(`must be at most ${MAX_VIDEO_SEC / 60} minutes long`);
     }
     const name = newName('mp4');
-    await repack(input, tracks, path.join(dir, name));
+    await withoutHeapGrowth(() => repack(input, tracks, path.join(dir, name)));
     return {
       name,
       thumbName: await drawThumb('video', dir),

@@ -10,6 +10,7 @@ import { prepareMedia } from '../media/prepare';
 import { receiveFile } from '../media/receive';
 import { isSigned, signDrafts } from '../media/signatures';
 import { withStaging } from '../media/staging';
+import { visibleFiles } from '../media/visibleFiles';
 import { requireEditor, roleOf } from '../middleware/auth';
 import { writeOnce } from '../middleware/idempotency';
 
@@ -60,29 +61,34 @@ function upload(context: Context): RequestHandler {
   };
 }
 
-const download =
-  ({ db, config, secret }: Context): RequestHandler =>
-  async (req, res) => {
+function download({ db, config, secret }: Context): RequestHandler {
+  const isVisible = visibleFiles(db);
+  const isStored = (url: string) =>
+    db.transaction('editor', async sql => {
+      const rows = await sql('SELECT FROM media WHERE $1 IN (url, thumb_url)', [
+        url,
+      ]);
+      return rows.length > 0;
+    });
+
+  return async (req, res) => {
     const name = String(req.params.name);
     const url = urlOf(name);
-    const role = isSigned(secret, url, req.query) ? 'editor' : roleOf(req);
-    const rows = isFileName(name)
-      ? await db.transaction(role, sql =>
-          sql('SELECT id FROM media WHERE $1 IN (url, thumb_url)', [url]),
-        )
-      : [];
-    if (rows.length === 0) {
+    const asEditor =
+      roleOf(req) === 'editor' || isSigned(secret, url, req.query);
+    if (!isFileName(name) || !(await (asEditor ? isStored : isVisible)(url))) {
       throw new Refusal(404, 'There is no such file.');
     }
     res.sendFile(name, {
       root: config.mediaDir,
       headers: {
         // Caches must ask each time, or an unpublished file would stay in view.
-        'Cache-Control': `${role === 'editor' ? 'no-store' : 'no-cache'}, no-transform`,
+        'Cache-Control': `${asEditor ? 'no-store' : 'no-cache'}, no-transform`,
         ETag: `"${name}"`,
       },
     });
   };
+}
 
 export const mediaRoutes = (context: Context): Router =>
   Router()

@@ -84,10 +84,11 @@ export async function startCluster() {
   await admin.query(
     `CREATE ROLE keeper LOGIN CREATEDB CREATEROLE PASSWORD '${password}'`,
   );
+  await admin.query('CREATE DATABASE guide OWNER keeper');
   await admin.end();
 
   return {
-    url: `postgres://keeper:${password}@127.0.0.1:${port}/postgres`,
+    url: `postgres://keeper:${password}@127.0.0.1:${port}/guide`,
     start,
     stop,
     async remove() {

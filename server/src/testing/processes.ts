@@ -10,6 +10,8 @@ const FROM_SOURCE = [
   path.join(packageRoot, 'server/src/cli/index.ts'),
 ];
 
+export const BUILT = [path.join(packageRoot, 'dist/server/cli.mjs')];
+
 /** With MAX_FILE_BLOCKS, the system fails a write past that size, as on a full disk. */
 type Settings = { DATA_DIR: string } & Record<string, string>;
 
