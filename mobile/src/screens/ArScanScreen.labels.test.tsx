@@ -129,6 +129,25 @@ test('an edge arrow names the nearest on its side and counts the rest', async ()
   expect(screen.getByLabelText('Radar: 3 posts around you')).toBeVisible();
 });
 
+test('a quick turn through a crowd ends with the right arrows', async () => {
+  for (let index = 0; index < 36; index++) {
+    addPost(`Post ${index}`, index * 10 + 5, 100 + index);
+  }
+  await openScan();
+  for (const heading of [20, 40, 60, 80, 100]) {
+    act(() => fakeSensors.face(heading, CENTRE));
+    await settle(16);
+  }
+  await settle(1000);
+  expect(arrows()).toEqual([
+    'Turn left for Post 0, 100 metres, and 14 more',
+    'Turn right for Post 13, 113 metres, and 14 more',
+  ]);
+  expect(Object.keys(labels())).toEqual(
+    [7, 8, 9, 10, 11, 12].map(index => `Post ${index}`),
+  );
+});
+
 test('the list tells each post by the clock, and follows a turn', async () => {
   addPost('Fish area', 60);
   await openScan();

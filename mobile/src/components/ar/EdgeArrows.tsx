@@ -21,8 +21,8 @@ interface Props {
   onPress(sights: Sight<Post>[]): void;
 }
 
-/** Words that changed more often than this could not be read. */
-const READABLE_MS = 500;
+/** In a crowd a label crosses an edge in most frames, and words that kept up could not be read. */
+const restMsAmong = (labels: number) => Math.min(1000, 20 * labels);
 
 /** For each side, the nearest post that is out of view that way, and a count of the rest. */
 export function EdgeArrows({ slots, headingDeg, onPress }: Props) {
@@ -35,7 +35,8 @@ export function EdgeArrows({ slots, headingDeg, onPress }: Props) {
       return bearings.map(bearing => sideOf(bearing, deg)).join();
     };
   }, [slots]);
-  const facingDeg = useCoarseAngle(headingDeg, sidesAt, READABLE_MS) ?? 0;
+  const facingDeg =
+    useCoarseAngle(headingDeg, sidesAt, restMsAmong(slots.length)) ?? 0;
 
   return (
     <View style={{ height }}>

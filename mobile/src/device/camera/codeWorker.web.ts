@@ -6,15 +6,12 @@ import { codeAt } from './codeInView';
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
 const detector = new BarcodeDetector({ formats: ['qr_code'] });
 
-onmessage = async ({ data: frame, ports }: MessageEvent<VideoFrame>) => {
-  try {
-    const found = await detector.detect(frame);
-    ports[0].postMessage(
-      found.map(code => codeAt(code.rawValue, code.cornerPoints)),
-    );
-  } catch (error) {
-    reportError(error);
-  } finally {
-    frame.close();
-  }
+async function answer(frame: VideoFrame) {
+  const found = await detector.detect(frame).finally(() => frame.close());
+  postMessage(found.map(code => codeAt(code.rawValue, code.cornerPoints)));
+}
+
+let answered = Promise.resolve();
+onmessage = ({ data }: MessageEvent<VideoFrame>) => {
+  answered = answered.then(() => answer(data)).catch(reportError);
 };

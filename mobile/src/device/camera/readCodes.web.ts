@@ -3,6 +3,26 @@ import { codeInView } from './codeInView';
 import type { Picture } from './picture.web';
 
 let worker: Worker | undefined;
+/** In the order that the worker answers. */
+const waiting: {
+  resolve(codes: SeenCode[]): void;
+  reject(error: Error): void;
+}[] = [];
+
+function startWorker() {
+  const started = new Worker(new URL('./codeWorker.web.ts', import.meta.url), {
+    type: 'module',
+  });
+  started.onmessage = ({ data }) => waiting.shift()?.resolve(data);
+  started.onerror = () => {
+    started.terminate();
+    worker = undefined;
+    for (const { reject } of waiting.splice(0)) {
+      reject(new Error('The marker reader could not be loaded'));
+    }
+  };
+  return started;
+}
 
 /** Decodes in a worker, loaded on first use, so that labels never wait for it. */
 export async function readCodes(
@@ -13,20 +33,8 @@ export async function readCodes(
   const frame = new VideoFrame(picture, { timestamp: 0 });
   const size = { width: frame.displayWidth, height: frame.displayHeight };
   const codes = await new Promise<SeenCode[]>((resolve, reject) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = ({ data }) => {
-      port1.close();
-      resolve(data);
-    };
-    worker ??= new Worker(new URL('./codeWorker.web.ts', import.meta.url), {
-      type: 'module',
-    });
-    worker.onerror = () => {
-      worker?.terminate();
-      worker = undefined;
-      reject(new Error('The marker reader could not be loaded'));
-    };
-    worker.postMessage(frame, [frame, port2]);
+    (worker ??= startWorker()).postMessage(frame, [frame]);
+    waiting.push({ resolve, reject });
   });
   return codes.map(code => codeInView(code, size, view));
 }

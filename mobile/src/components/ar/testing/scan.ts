@@ -27,7 +27,7 @@ export const addPost = (title, bearingDeg = 0, metres = 120) =>
 
 export async function face(bearingDeg, pose?) {
   act(() => fakeSensors.face(bearingDeg, CENTRE, pose));
-  await settle(600);
+  await settle(300);
 }
 
 export async function openScan({ facing = 0, path = 'ar' } = {}) {
