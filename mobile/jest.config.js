@@ -13,7 +13,7 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|standard-navigation|flatqueue|flatbush|kdbush|supercluster|nanoid|magvar))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|standard-navigation|flatqueue|kdbush|supercluster|nanoid|magvar))',
   ],
   testTimeout: 120_000,
 };

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { ROLES } from './choices';
 import { oneOf, requiredText } from './fields';
 
-export const email = requiredText(254)
+const email = requiredText(254)
   .toLowerCase()
   .regex(/^[^\s@]+@[^\s@]+$/, 'must be an email address');
 

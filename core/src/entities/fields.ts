@@ -24,7 +24,7 @@ export const text = (maxLength: number) =>
 export const requiredText = (maxLength: number) =>
   text(maxLength).min(1, 'is required');
 
-export const numberBetween = (least: number, most: number) => {
+const numberBetween = (least: number, most: number) => {
   const range = `must be between ${least} and ${most}`;
   return z.number(expecting('a number')).min(least, range).max(most, range);
 };

@@ -1,7 +1,7 @@
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
-export const WEEKDAY_NAMES = 'Mon Tue Wed Thu Fri Sat Sun'.split(' ');
+const WEEKDAY_NAMES = 'Mon Tue Wed Thu Fri Sat Sun'.split(' ');
 export const MONTH_NAMES =
   'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 

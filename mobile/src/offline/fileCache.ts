@@ -4,7 +4,7 @@ import { files } from '../device/files';
 import { createStore, type Store } from '../lib/store';
 
 /** Room for the largest video and as much again. */
-export const FILE_CACHE_BYTES = 400 * MB;
+const FILE_CACHE_BYTES = 400 * MB;
 
 export interface CachedFile {
   state: 'checking' | 'absent' | 'downloading' | 'ready' | 'failed';
