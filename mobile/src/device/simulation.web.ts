@@ -12,6 +12,8 @@ export interface SimulatedVisit {
   filming: boolean;
   /** The marker held in front of the camera. */
   heldCode: string | null;
+  /** How far up it has come, from 0 to 1. */
+  raised: number;
 }
 
 /** With a mouse and a wide window, a simulated visit is likelier to be wanted than the camera. */
@@ -19,6 +21,7 @@ export const atDesk =
   matchMedia('(min-width: 600px)').matches &&
   !matchMedia('(pointer: coarse)').matches;
 
+const RAISE_MS = 700;
 const MAX_ELEVATION_DEG = 35;
 
 const visit = createStore<SimulatedVisit | null>(null);
@@ -28,6 +31,18 @@ function change(changes: (current: SimulatedVisit) => Partial<SimulatedVisit>) {
   if (current) {
     visit.set({ ...current, ...changes(current) });
   }
+}
+
+function hold(heldCode: string | null) {
+  change(() => ({ heldCode, raised: 0 }));
+  const startMs = performance.now();
+  requestAnimationFrame(function raise() {
+    const raised = Math.min(1, (performance.now() - startMs) / RAISE_MS);
+    change(() => ({ raised }));
+    if (raised < 1) {
+      requestAnimationFrame(raise);
+    }
+  });
 }
 
 /** Kept in memory only, so that a visit never starts without being asked for. */
@@ -44,6 +59,7 @@ export const simulation = {
       elevationDeg: 0,
       filming: false,
       heldCode: null,
+      raised: 0,
     }),
   stop: () => visit.set(null),
   look: (rightDeg: number, upDeg = 0) =>
@@ -60,7 +76,7 @@ export const simulation = {
     })),
   /** A marker is put away when the camera stops, as it does once the marker has opened its post. */
   film: (filming: boolean) => change(() => ({ filming, heldCode: null })),
-  hold: (heldCode: string | null) => change(() => ({ heldCode })),
+  hold,
 };
 
 /** One fact of the visit, so that a turn of the head renders nothing. */

@@ -110,7 +110,10 @@ export function LiveView({ guideTo, onGuide, onCameraError }: Props) {
       <View style={styles.field} onLayout={onFieldLayout}>
         {labelled && (
           <GestureDetector gesture={gesture}>
-            <View style={styles.field} collapsable={false}>
+            <View
+              style={[styles.field, markers.checking && styles.aside]}
+              collapsable={false}
+            >
               <LabelRing
                 slots={scene.slots}
                 headingDeg={headingDeg}
@@ -189,4 +192,5 @@ const useStyles = themed(palette => ({
   },
   statusBar: { backgroundColor: palette.scrim },
   field: { flex: 1 },
+  aside: { opacity: 0, pointerEvents: 'none' },
 }));

@@ -48,7 +48,7 @@ function paintView(pen: Pen, visit: SimulatedVisit, view: Size) {
     pen.drawImage(panorama, x, top, turn, (BOTTOM - TOP) * scale);
   }
   if (visit.heldCode) {
-    paintHeldMarker(pen, visit.heldCode, view);
+    paintHeldMarker(pen, visit.heldCode, visit.raised, view);
   }
 }
 

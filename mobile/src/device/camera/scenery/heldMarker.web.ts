@@ -7,13 +7,18 @@ const CELL = 7;
 const MARGIN = 4 * CELL;
 
 /** A real QR code, so that the reader has to find it as it would a printed one. */
-export function paintHeldMarker(pen: Pen, code: string, view: Size) {
+export function paintHeldMarker(
+  pen: Pen,
+  code: string,
+  raised: number,
+  view: Size,
+) {
   const { modules } = create(code);
   const side = modules.size * CELL;
   pen.save();
   pen.translate(
     Math.round((view.width - side) / 2),
-    Math.round((view.height - side) / 2),
+    Math.round((view.height - side) / 2 + view.height * (1 - raised) ** 3),
   );
   pen.fillStyle = scenery.reedHead;
   pen.fillRect(side / 2 - 8, side, 16, view.height);
@@ -27,6 +32,8 @@ export function paintHeldMarker(pen: Pen, code: string, view: Size) {
   pen.fill();
   pen.restore();
 
+  // The print comes into focus only at the top, or it would be read before it was seen.
+  pen.filter = raised < 1 ? `blur(${2 * CELL}px)` : 'none';
   pen.fillStyle = scenery.ink;
   pen.beginPath();
   modules.data.forEach((dark, index) => {
