@@ -5,6 +5,7 @@ import {
   nearestCovered,
   overview,
   placeAt,
+  slidInside,
   viewShowing,
   zoomShowing,
 } from './viewpoint';
@@ -73,6 +74,21 @@ describe('the opening view', () => {
     const points = [...ringRound(LAKE), ...ringRound(STATION)];
     expect(seenIn(points, STATION)).toEqual(ringRound(STATION));
   });
+});
+
+test("a view over the map's edge slides inside, and a map smaller than the view is centred", () => {
+  const bounds = { west: -49.29, south: -25.44, east: -49.25, north: -25.42 };
+  const corner = { lat: -25.421, lng: -49.289 };
+  const seen = boundsInView(
+    slidInside({ ...corner, zoom: 17 }, PHONE, bounds),
+    PHONE,
+  );
+  expect(seen.north).toBeCloseTo(bounds.north, 5);
+  expect(seen.west).toBeCloseTo(bounds.west, 5);
+  expect(slidInside({ ...corner, zoom: 13 }, PHONE, bounds).lng).toBeCloseTo(
+    -49.27,
+    5,
+  );
 });
 
 test('a view beyond the map comes back to its edge', () => {

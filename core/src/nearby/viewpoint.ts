@@ -119,6 +119,25 @@ export function overview(
   }
 }
 
+/** The view slid to show as little as it can from beyond the map's edge. One that is off the map stays. */
+export function slidInside(
+  view: Viewpoint,
+  size: MapSize,
+  bounds: Bounds,
+): Viewpoint {
+  if (!isInside(view, bounds)) {
+    return view;
+  }
+  const seen = boundsInView(view, size);
+  const shift = (least: number, most: number) =>
+    least > most ? (least + most) / 2 : within(0, least, most);
+  return {
+    ...view,
+    lat: view.lat + shift(bounds.south - seen.south, bounds.north - seen.north),
+    lng: view.lng + shift(bounds.west - seen.west, bounds.east - seen.east),
+  };
+}
+
 /** The nearest view whose middle and zoom the map covers. */
 export const nearestCovered = (
   view: Viewpoint,

@@ -4,6 +4,7 @@ import {
   isSameView,
   nearestCovered,
   overview,
+  slidInside,
   viewShowing,
   type Bounds,
   type LatLng,
@@ -51,7 +52,12 @@ export function useViewpoint(framing: Framing) {
       ...covered,
       maxZoom: Math.min(closest, covered.maxZoom),
     });
-  const whole = () => overview(contentsOf(framing), visitor, frame);
+  const whole = () =>
+    slidInside(
+      overview(contentsOf(framing), visitor, frame),
+      size,
+      covered.bounds,
+    );
   const opening = () => (focus ? frame(focus) : whole());
 
   const surface = useRef<MapSurfaceHandle>(null);

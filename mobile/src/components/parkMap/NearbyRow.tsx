@@ -56,7 +56,7 @@ export const NearbyRow = memo(function Row({
           <Txt variant="strong">{post.title}</Txt>
           <View style={styles.section}>
             <KindDisc icon={kind.icon} color={kind.color} size={18} />
-            <Txt variant="small" tone="quiet">
+            <Txt variant="small" tone="quiet" style={styles.sectionName}>
               {kind.label}
             </Txt>
           </View>
@@ -90,5 +90,6 @@ const useStyles = themed(palette => ({
   },
   words: { flex: 1, gap: 2 },
   section: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  sectionName: { flexShrink: 1, minWidth: 0 },
   ways: { height: 'auto', minHeight: TARGET },
 }));
