@@ -12,7 +12,7 @@ export async function centreOf(label) {
 export const overlappingLabels = page =>
   page.getByTestId('label').evaluateAll(views => {
     const drawn = views
-      .filter(view => view.style.opacity === '1')
+      .filter(view => view.checkVisibility())
       .map(view => ({
         text: view.textContent,
         ...view.getBoundingClientRect().toJSON(),

@@ -12,7 +12,6 @@ import Animated, {
   clamp,
   useAnimatedStyle,
   useDerivedValue,
-  withTiming,
 } from 'react-native-reanimated';
 import { sectionKinds } from '../../config/kinds';
 import type { Angle } from '../../hooks/useCoarseAngle';
@@ -30,9 +29,8 @@ interface Props {
   onPress(slot: Slot<Post>): void;
 }
 
-const FADE = { duration: 120 };
 /** Past this turn a label is parked, so that it costs nothing as the phone moves. */
-export const PARKED_DEG = FIELD_OF_VIEW_DEG / 2 + 3;
+export const PARKED_DEG = FIELD_OF_VIEW_DEG / 2 + 0.1;
 
 /** A label, and its pin, whose foot is on the horizon at the post's bearing. */
 export function PinnedLabel({
@@ -49,13 +47,10 @@ export function PinnedLabel({
   const turnDeg = useDerivedValue(() =>
     clamp(wrap180(bearingDeg - headingDeg.get()), -PARKED_DEG, PARKED_DEG),
   );
-  const inView = useDerivedValue(() => sideOf(turnDeg.get(), 0) === 'ahead');
-  const opacity = useDerivedValue(() => withTiming(inView.get() ? 1 : 0, FADE));
   const labelPlace = useAnimatedStyle(() => {
     const x = pinX(turnDeg.get(), viewWidth);
     return {
-      opacity: opacity.get(),
-      display: inView.get() || opacity.get() > 0 ? 'flex' : 'none',
+      display: sideOf(turnDeg.get(), 0) === 'ahead' ? 'flex' : 'none',
       transform: [{ translateX: labelLeft(x, width, viewWidth) }],
     };
   });

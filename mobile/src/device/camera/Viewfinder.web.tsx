@@ -13,7 +13,7 @@ import { readCodes } from './readCodes.web';
 import type { ViewfinderProps } from './types';
 
 const DrawnPicture = lazy(() => import('./scenery/DrawnPicture.web'));
-const REST_BETWEEN_READS_MS = 60;
+const REST_BETWEEN_READS_MS = 100;
 
 export function Viewfinder({ ref, view, onCodes, onError }: ViewfinderProps) {
   const Source = useIsSimulated() ? DrawnPicture : LivePicture;
