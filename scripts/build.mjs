@@ -8,16 +8,12 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
-import { config } from 'dotenv';
 import { root } from './lib/run.mjs';
 
 process.chdir(root);
-config({ quiet: true });
 
 function fingerprint(folders) {
-  const hash = createHash('sha1')
-    .update(readFileSync('package-lock.json'))
-    .update(process.env.SENTRY_DSN ?? '');
+  const hash = createHash('sha1').update(readFileSync('package-lock.json'));
   for (const entry of folders.flatMap(folder =>
     readdirSync(folder, { recursive: true, withFileTypes: true }),
   )) {

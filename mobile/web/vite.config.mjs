@@ -46,6 +46,16 @@ const offline = VitePWA({
     globPatterns: ['**/*.{html,js,css,ttf,wasm,svg}'],
     maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
     navigateFallback: 'index.html',
+    // The server fills this in, here and in the page, so a new setting renews the stored page.
+    manifestTransforms: [
+      entries => ({
+        manifest: entries.map(entry =>
+          entry.url === 'index.html'
+            ? { ...entry, revision: `${entry.revision}__SENTRY_DSN__` }
+            : entry,
+        ),
+      }),
+    ],
     clientsClaim: true,
     skipWaiting: true,
     runtimeCaching: [
@@ -67,8 +77,6 @@ export default defineConfig({
   root: import.meta.dirname,
   base: '/app/',
   publicDir: '../src/generated/public',
-  envDir: '../..',
-  envPrefix: 'SENTRY_DSN',
   plugins: [metroParity, react(), offline],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {

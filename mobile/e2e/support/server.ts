@@ -9,7 +9,7 @@ const root = path.resolve(import.meta.dirname, '../../..');
 const CLI = ['--import=tsx', 'server/src/cli/index.ts'];
 
 // Named one by one, so that a developer's own .env cannot aim a journey at real data.
-const optionsFor = dataDir => ({
+const optionsFor = (dataDir, sentryDsn = '') => ({
   cwd: root,
   env: {
     ...process.env,
@@ -18,7 +18,7 @@ const optionsFor = dataDir => ({
     HOST: '127.0.0.1',
     DATABASE_URL: '',
     PARK_DIR: '',
-    SENTRY_DSN: '',
+    SENTRY_DSN: sentryDsn,
   },
 });
 
@@ -33,11 +33,11 @@ export function addAccounts(dataDir) {
 }
 
 /** The real server, as its own process on a free port. */
-export async function startServer(dataDir, { sample }) {
+export async function startServer(dataDir, { sample, sentryDsn }) {
   const child = spawn(
     process.execPath,
     [...CLI, 'serve', ...(sample ? [] : ['--empty'])],
-    optionsFor(dataDir),
+    optionsFor(dataDir, sentryDsn),
   );
   const exited = once(child, 'exit');
   let complaints = '';

@@ -2,6 +2,8 @@ import type { Settings } from './settings.types';
 
 export const settings: Settings = {
   apiUrl: window.location.origin,
-  sentryDsn: import.meta.env.SENTRY_DSN ?? '',
+  sentryDsn: decodeURIComponent(
+    document.querySelector<HTMLMetaElement>('[name=sentry-dsn]')!.content,
+  ),
   hasGoogleMapsKey: false,
 };

@@ -34,7 +34,13 @@ test('the OpenAPI description lists exactly the routes that there are', () => {
           )
         : routesOf(handle),
     );
-  const pages = ['get /', 'get /{*screen}', 'get /openapi.json'];
+  const pages = [
+    'get /',
+    'get /sw.js',
+    'get /index.html',
+    'get /{*screen}',
+    'get /openapi.json',
+  ];
 
   expect(new Set(routesOf(createApp(server.context, 'atlas').router))).toEqual(
     new Set([...pages, ...OPERATIONS.map(({ route }) => route)]),
