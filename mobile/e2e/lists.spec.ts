@@ -37,3 +37,18 @@ test("an editor's text stays text", async ({ page, api, phone }) => {
   await phone.tap(/^Smart Services/);
   await expect(page.getByText(body)).toBeVisible();
 });
+
+test('the keyboard does not reach a tab that was left', async ({
+  page,
+  phone,
+}) => {
+  await phone.open('park');
+  await phone.tap('More', 'tab');
+  const reached = [];
+  for (let presses = 0; presses < 30; presses++) {
+    await page.keyboard.press('Tab');
+    reached.push(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  expect(reached).toContain('Dark');
+  expect(reached).not.toContain('Ecology');
+});

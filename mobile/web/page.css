@@ -30,6 +30,11 @@ textarea {
   field-sizing: content;
 }
 
+/* The navigator leaves other tabs behind this one, where the keyboard would reach them. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
+
 /* On a wide window the app keeps a phone's width. */
 @media (min-width: 600px) {
   body {
