@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { root } from './run.mjs';
 
@@ -8,6 +8,9 @@ const ESM_FLAGS = [
   '--experimental-vm-modules',
   '--disable-warning=ExperimentalWarning',
 ];
+
+// With one, Jest would run all the files in one process, and keep their memory.
+const WORKERS = Math.max(2, Math.min(6, availableParallelism() - 1));
 
 /**
  * Runs Jest once for each suite and prints the totals. The suites cannot share
@@ -22,6 +25,7 @@ export async function runJest(suites, env = {}) {
       [
         ...(esm ? ESM_FLAGS : []),
         'node_modules/jest/bin/jest.js',
+        `--maxWorkers=${WORKERS}`,
         '--json',
         `--outputFile=${output}`,
         ...args,
