@@ -7,7 +7,7 @@ export interface Fix extends LatLng {
 
 export type FixQuality = 'good' | 'approximate' | 'old';
 
-export const REFRESH_AFTER_M = 10;
+const REFRESH_AFTER_M = 10;
 export const REFRESH_AFTER_MS = 5_000;
 
 const APPROXIMATE_FROM_M = 50;

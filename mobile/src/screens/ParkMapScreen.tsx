@@ -2,19 +2,13 @@ import { SECTIONS, type Section } from '@park-guide/core';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Pill,
-  PillRow,
-  Screen,
-  StaleBanner,
-} from '../components/common';
+import { Button, Screen, StaleBanner } from '../components/common';
 import { PinMap } from '../components/map/PinMap';
 import { postPin } from '../components/map/pins';
 import { PostCard } from '../components/map/PostCard';
+import { SectionPills } from '../components/park/SectionPills';
 import { LocationLine } from '../components/parkMap/LocationLine';
 import { inSection, NearbyList } from '../components/parkMap/NearbyList';
-import { sectionKinds } from '../config/kinds';
 import { useWalkTo } from '../hooks/useWalks';
 import { useList } from '../lib/lists';
 import type { ScreenProps } from '../navigation/routes';
@@ -58,23 +52,13 @@ export function ParkMapScreen({ route: { params } }: ScreenProps<'ParkMap'>) {
         />
       }
     >
-      <PillRow label="Section" role="radiogroup">
-        <Pill
-          role="radio"
-          label="All"
-          on={section === null}
-          onPress={() => setSection(null)}
-        />
-        {SECTIONS.map(one => (
-          <Pill
-            key={one}
-            role="radio"
-            {...sectionKinds[one]}
-            on={section === one}
-            onPress={() => setSection(one)}
-          />
-        ))}
-      </PillRow>
+      <SectionPills
+        label="Section"
+        sections={SECTIONS}
+        withIcons
+        value={section}
+        onChange={setSection}
+      />
       <LocationLine />
       {!onMap ? (
         <NearbyList

@@ -5,11 +5,10 @@ import {
   ContentList,
   CreateFirstButton,
   Notice,
-  Pill,
-  PillRow,
   Screen,
 } from '../components/common';
 import { PostTile } from '../components/park/PostTile';
+import { SectionPills } from '../components/park/SectionPills';
 import { ProgrammeCard } from '../components/performances/ProgrammeCard';
 import { sectionKinds } from '../config/kinds';
 import { useList } from '../lib/lists';
@@ -21,7 +20,7 @@ const PARK_SECTIONS = SECTIONS.filter(section => section !== 'hub');
 export function ParkScreen() {
   const posts = useList('posts');
   const { coverOf } = useMediaIndex();
-  const [only, setOnly] = useState<Section>();
+  const [only, setOnly] = useState<Section | null>(null);
 
   const rows = useMemo(
     () =>
@@ -32,27 +31,16 @@ export function ParkScreen() {
       ),
     [posts.rows, only],
   );
-  const preset = only && { section: only };
+  const preset = only ? { section: only } : undefined;
 
   return (
     <Screen title="Park">
-      <PillRow label="Sections" role="radiogroup">
-        <Pill
-          role="radio"
-          label="All"
-          on={!only}
-          onPress={() => setOnly(undefined)}
-        />
-        {PARK_SECTIONS.map(section => (
-          <Pill
-            key={section}
-            role="radio"
-            label={sectionKinds[section].label}
-            on={section === only}
-            onPress={() => setOnly(section)}
-          />
-        ))}
-      </PillRow>
+      <SectionPills
+        label="Sections"
+        sections={PARK_SECTIONS}
+        value={only}
+        onChange={setOnly}
+      />
       <ContentList
         key={only}
         list={posts}

@@ -7,7 +7,7 @@ import type { Sheet } from './sheet';
 
 const HALO_DP = 1.4;
 
-export const LETTERING: Record<
+const LETTERING: Record<
   NameKind,
   { ink: Ink; halo: Ink; weight: number; face: keyof Typefaces }
 > = {
